@@ -1,0 +1,2 @@
+export * from './calendar-dates';
+export * from './instants';

@@ -1,0 +1,16 @@
+import type { IsoDate } from '../dates/calendar-dates';
+
+export interface EventText {
+  title: string;
+  notes: string;
+}
+
+/** One of the user's own events that names a location. */
+export interface PlacedEvent {
+  locationText: string;
+  allDay: boolean;
+  /** The days it covers on this phone, both included. */
+  firstDay: IsoDate;
+  lastDay: IsoDate;
+  durationMs: number;
+}

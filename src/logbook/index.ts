@@ -1,0 +1,7 @@
+export type * from './logbook';
+export type {
+  CalendarAccess,
+  CalendarInfo,
+  CalendarRef,
+} from '@/services/calendar/calendar-service';
+export type { Entitlement, Offer, PaidPlan, Plan } from '@/services/entitlement-service';

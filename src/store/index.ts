@@ -1,0 +1,2 @@
+export { createStores } from './create-stores';
+export type * from '@/services/app-state';
