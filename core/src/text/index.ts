@@ -1,1 +1,14 @@
-export {};
+export * from './custom/custom-fields';
+export * from './custom/limit-errors';
+export * from './custom/parse-custom-fields';
+export { SAMPLE_LINE, gustLine, precipLine } from './detail-lines';
+export { composeEventText } from './event/compose-event-text';
+export type { EventDay } from './event/compose-event-text';
+export * from './event/foreign-lines';
+export { findMarker } from './event/notes';
+export * from './event/read-event-text';
+export * from './event/same-event-text';
+export { guessTempUnit } from './event/title';
+export * from './speak-weather';
+export { gustUnitOf } from './units/conversions';
+export { formatAmount, formatHighLow, formatTemperature } from './units/format';
