@@ -2,13 +2,13 @@ import type {
   DateRange,
   DayRecord,
   DayWeather,
-  Instant,
   IsoDate,
   Place,
   Settings,
   TempUnit,
 } from '@skykept/core';
 
+import type { LinkCode } from '@/services/backend/backend-service';
 import type {
   CalendarAccess,
   CalendarInfo,
@@ -47,11 +47,6 @@ export interface FoundLog {
   latestTitle: string;
   /** Titles name no unit, so the user confirms this guess. */
   likelyUnit: TempUnit;
-}
-
-export interface LinkCode {
-  code: string;
-  expiresAt: Instant;
 }
 
 export type Preferences = Omit<Settings, 'defaultLocationId' | 'updatedAt'>;

@@ -49,3 +49,25 @@ export function monthAround(date: IsoDate): DateRange {
   const nextMonth = `${addDays(from, 31).slice(0, 7)}-01`;
   return { from, to: addDays(nextMonth, -1) };
 }
+
+export const ALL_DATES: DateRange = { from: '0000-01-01', to: '9999-12-31' };
+
+/** The shortest range that holds every date, of which there must be one. */
+export function spanOf(dates: IsoDate[]): DateRange {
+  return {
+    from: dates.reduce((first, date) => (date < first ? date : first)),
+    to: dates.reduce((last, date) => (date > last ? date : last)),
+  };
+}
+
+export function onlyDate(date: IsoDate): DateRange {
+  return { from: date, to: date };
+}
+
+/** The dates that both ranges hold; it ends before it starts when there are none. */
+export function overlapOf(first: DateRange, second: DateRange): DateRange {
+  return {
+    from: first.from > second.from ? first.from : second.from,
+    to: first.to < second.to ? first.to : second.to,
+  };
+}

@@ -3,13 +3,20 @@ import { PLACE_REASONS, isDeleted } from '../model/day';
 import type { Day, DayVersion } from '../model/day';
 import { compareContent, compareText } from './content';
 
+/** More hours, then the later fetch. Positive: the first. */
+export function compareFetches(first: Day, second: Day): number {
+  return (
+    (first.weather?.hoursAvailable ?? -1) - (second.weather?.hoursAvailable ?? -1) ||
+    compareText(first.fetchedAt ?? '', second.fetchedAt ?? '')
+  );
+}
+
 /** Which of two days is better founded, where no user's change decides. Positive: the first. */
 export function compareFoundations(first: Day, second: Day): number {
   return (
     Number(second.readBack) - Number(first.readBack) ||
     PLACE_REASONS.indexOf(first.placeReason) - PLACE_REASONS.indexOf(second.placeReason) ||
-    (first.weather?.hoursAvailable ?? -1) - (second.weather?.hoursAvailable ?? -1) ||
-    compareText(first.fetchedAt ?? '', second.fetchedAt ?? '')
+    compareFetches(first, second)
   );
 }
 

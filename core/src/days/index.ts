@@ -1,0 +1,2 @@
+export * from './edit-day';
+export * from './fetched-weather';

@@ -1,0 +1,2 @@
+export * from './event-candidates';
+export * from './place-by-rule';

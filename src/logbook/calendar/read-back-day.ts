@@ -1,0 +1,31 @@
+import { EPOCH, blankDay, foreignLines, guessTempUnit, readEventText } from '@skykept/core';
+import type { Day, IsoDate, TempUnit } from '@skykept/core';
+
+import type { MarkedEvent } from '@/services/calendar/calendar-service';
+
+/** A finished day is what its event shows. Today, or a title typed over, keeps only its words. */
+export function readBackDay(
+  event: MarkedEvent,
+  placeholder: Day | undefined,
+  today: IsoDate,
+  unit: TempUnit,
+): Day {
+  const blank = blankDay(event.date, EPOCH);
+  const { weather, placeName, note } = readEventText(event, guessTempUnit([event.title], unit));
+  if (weather !== null && event.date < today) {
+    return {
+      ...blank,
+      source: 'custom',
+      readBack: true,
+      weather,
+      placeName,
+      showLocation: placeName !== null,
+      userNote: note,
+    };
+  }
+  const typed = foreignLines(event, {
+    lines: [note],
+    placeNames: placeName === null ? [] : [placeName],
+  });
+  return { ...(placeholder ?? blank), userNote: [...typed, note].join('\n').trim() };
+}
