@@ -1,0 +1,31 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+
+export interface SheetRoute {
+  /** Leaves, or starts `asking` when something is unsaved. Every other way out does the same. */
+  close(): void;
+  /** Leaves without asking. It does nothing once the sheet is gone, so slow work may call it. */
+  finish(): void;
+  asking: boolean;
+  stay(): void;
+}
+
+export function useSheetRoute(unsaved: boolean = false): SheetRoute {
+  const navigation = useNavigation();
+  const [asking, setAsking] = useState(false);
+  const [finished, setFinished] = useState(false);
+
+  usePreventRemove(unsaved && !finished, () => setAsking(true));
+
+  useEffect(() => {
+    if (finished) navigation.goBack();
+  }, [finished, navigation]);
+
+  return {
+    close: () => navigation.goBack(),
+    finish: () => setFinished(true),
+    asking,
+    stay: () => setAsking(false),
+  };
+}

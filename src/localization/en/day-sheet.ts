@@ -1,0 +1,68 @@
+import { LIMITS } from '@skykept/core';
+
+import { count } from './counts';
+
+export const daySheet = {
+  preview: 'In your calendar',
+  previewFetch: (name: string | null): string =>
+    `The weather${name ? ` for ${name}` : ''} is fetched when you save.`,
+  previewInvalid: 'Complete the values below to see the event.',
+  partial: (hours: number): string => `Based on the ${count(hours, 'hour')} of data available.`,
+  weather: 'Weather',
+  sources: { forecast: 'Forecast', custom: 'Custom' },
+  sourceDetails: {
+    forecast: 'From the weather service, kept up to date until the day is over.',
+    custom: 'Your own values. A refresh never changes them.',
+  },
+  emojis: `Emoji, up to ${LIMITS.maxEmojis}, in the order of the day`,
+  addEmoji: (emoji: string): string => `Add ${emoji}`,
+  removeEmoji: (emoji: string): string => `Remove ${emoji}`,
+  fields: {
+    high: 'High',
+    low: 'Low',
+    precipProb: 'Rain chance',
+    precipAmount: 'Amount',
+    gust: 'Gusts',
+    description: 'Description',
+  },
+  location: 'Location',
+  default: 'Default',
+  searchNew: 'Search new…',
+  reasons: {
+    unknown: 'This day has no location yet.',
+    default: 'This day uses your default location.',
+    previousDay: 'Carried over from the day before.',
+    calendarEvent: 'Taken from an event in your calendar.',
+    chosen: 'You chose this location.',
+  },
+  readBack: 'This day was read back from its calendar event.',
+  customKeepsValues: (name: string): string =>
+    `Your custom values stay as they are. Use the weather for ${name} instead?`,
+  useForecast: 'Use Forecast',
+  showLocation: 'Show location in event',
+  moreDays: 'Apply to more days',
+  thisDayOnly: 'This day only',
+  note: 'Note',
+  noteLabel: 'Your note',
+  notePlaceholder: 'Anything to remember about this day?',
+  save: 'Save',
+  saved: 'Day saved',
+  savedTrip: (span: string): string => `Saved ${span}`,
+  invalid: 'Not saved. Check the marked fields.',
+  unfetched: (reason: string): string =>
+    `${reason} The day keeps its place and weather; any other change is saved.`,
+  delete: 'Delete',
+  deleted: 'Day deleted',
+  deleteTitle: 'Delete this day?',
+  deleteDetail: 'What you entered for it is deleted too, with its calendar event.',
+  deleteConfirm: 'Delete day',
+  discardTitle: 'Discard your changes?',
+  discardDetail: 'They have not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  missingTitle: 'Not recorded',
+  addToday: 'Add today',
+  addDay: 'Add this day',
+  futureTitle: 'Still to come',
+  futureDetail: 'Skykept records a day once it has begun.',
+};

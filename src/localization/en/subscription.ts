@@ -1,0 +1,31 @@
+export const subscription = {
+  title: 'Subscription',
+  paywallTitle: 'Keep every day',
+  points: {
+    calendar: 'Each day’s weather in your calendar',
+    pin: 'Trips, with a place for every day',
+    pencil: 'Your own notes and corrections',
+  },
+  plan: 'Plan',
+  plans: { monthly: 'Monthly', yearly: 'Yearly', trial: 'Free trial', none: 'No subscription' },
+  price: (price: string, plan: 'monthly' | 'yearly'): string =>
+    `${price} a ${plan === 'monthly' ? 'month' : 'year'}`,
+  startTrial: (days: number): string => `Start ${days}-day free trial`,
+  subscribe: (plan: 'monthly' | 'yearly'): string => `Subscribe ${plan}`,
+  terms: 'A plan renews until you cancel it. Your saved days stay readable without one.',
+  restore: 'Restore purchases',
+  nothingToRestore: 'No active subscription was found to restore.',
+  offerFailed: 'The plans could not be loaded',
+  trialStarted: 'Your free trial has started',
+  active: 'Your subscription is active',
+  until: (plan: string, date: string): string => `${plan}, until ${date}`,
+  inactive: {
+    none: 'Your log is read-only',
+    trial: 'Your free trial has ended',
+    monthly: 'Your subscription has ended',
+    yearly: 'Your subscription has ended',
+  },
+  inactiveDetail: 'Adding and editing days needs a subscription.',
+  seePlans: 'See plans',
+  manage: 'Manage Subscription',
+};
