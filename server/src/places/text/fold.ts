@@ -1,4 +1,5 @@
 const ASCII = /^[ -~]*$/;
+const ONE_PLAIN_WORD = /^[A-Za-z]+$/;
 /** Accents, Hebrew and Arabic vowel points, and invisible characters. Indic vowel signs stay. */
 const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05c1-\u05c7\u064b-\u065f]|\u0640|\p{DI}/gu;
 const BETWEEN_WORDS = /(?:[^\p{L}\p{M}\p{N}]|[ʹ-ʿ])+/u;
@@ -29,6 +30,7 @@ export function fold(text: string): string {
 }
 
 export function foldedWords(text: string): string[] {
+  if (ONE_PLAIN_WORD.test(text)) return [text.toLowerCase()];
   return fold(text).split(BETWEEN_WORDS).filter(Boolean);
 }
 
