@@ -22,11 +22,10 @@ import type { ChosenCalendar } from './with-calendar';
 
 const FAILURES_BEFORE_GIVING_UP = 3;
 
-export async function readTextFacts({ stores, clock }: Context, sql: Sql): Promise<TextFacts> {
+export async function readTextFacts({ stores }: Context, sql: Sql): Promise<TextFacts> {
   return {
     preferences: stores.settings.get().settings,
     placeNames: await locationTable.names(sql),
-    nowMs: clock.now(),
   };
 }
 

@@ -7,7 +7,6 @@ export interface TextFacts {
   preferences: TextPreferences;
   /** A title that ends in one of these is ours; one that ends in other words was typed. */
   placeNames: string[];
-  nowMs: number;
 }
 
 export function eventTextOf(day: Day, preferences: TextPreferences): EventText | null {
@@ -25,6 +24,7 @@ export function keepOutsideText(
   link: EventLink | undefined,
   facts: TextFacts,
 ): { day: Day; joined: string[] } {
+  if (events.length === 0) return { day, joined: [] };
   const known = [
     day.userNote,
     ...linesOf(eventTextOf(day, facts.preferences)),
@@ -37,8 +37,7 @@ export function keepOutsideText(
   for (const event of events)
     joined.push(...foreignLines(event, { lines: [...known, ...joined], placeNames }));
   if (joined.length === 0) return { day, joined };
-  return {
-    day: editDay(day, { userNote: joinNotes(day.userNote, joined.join('\n')) }, facts.nowMs),
-    joined,
-  };
+  // When it was typed is not known, so it must not outrank a deletion made on another phone.
+  const userNote = joinNotes(day.userNote, joined.join('\n'));
+  return { day: editDay(day, { userNote }, Date.parse(day.updatedAt)), joined };
 }

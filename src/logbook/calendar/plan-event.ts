@@ -83,10 +83,12 @@ function planOneEvent(
   const keep = events[0]?.onItsDate ? events[0] : null;
   const remove = events.filter((event) => event !== keep);
   const stored = row.version as Day;
-  const inLine = keep !== null && (sameContent(link.ours, ourText) || sameEventText(keep, ourText));
+  // Among duplicates, the survivor may be a copy of older text.
+  const unchangedByUs = remove.length === 0 && sameContent(link.ours, ourText);
   if (
-    inLine &&
-    (remove.length === 0 || keepOutsideText(stored, remove, link, facts).joined.length === 0)
+    keep !== null &&
+    (unchangedByUs || sameEventText(keep, ourText)) &&
+    keepOutsideText(stored, remove, link, facts).joined.length === 0
   ) {
     return { row, link, text: ourText, keep, write: false, remove };
   }

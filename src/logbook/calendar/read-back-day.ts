@@ -1,4 +1,4 @@
-import { EPOCH, blankDay, foreignLines, guessTempUnit, readEventText } from '@skykept/core';
+import { EPOCH, blankDay, foreignLines, readEventText } from '@skykept/core';
 import type { Day, IsoDate, TempUnit } from '@skykept/core';
 
 import type { MarkedEvent } from '@/services/calendar/calendar-service';
@@ -11,7 +11,9 @@ export function readBackDay(
   unit: TempUnit,
 ): Day {
   const blank = blankDay(event.date, EPOCH);
-  const { weather, placeName, note } = readEventText(event, guessTempUnit([event.title], unit));
+  const inUnit = readEventText(event, unit);
+  // Events older than a change of units keep the old one, which shows when no °C can be that high.
+  const { weather, placeName, note } = inUnit.weather ? inUnit : readEventText(event, 'F');
   if (weather !== null && event.date < today) {
     return {
       ...blank,

@@ -38,7 +38,9 @@ function dayToPlace(
 ): Day[] {
   if (stored === undefined) return [blankDay(date, EPOCH)];
   if (isDeleted(stored)) {
-    return reviveDeleted ? [blankDay(date, stampAfter(stored.updatedAt, context.clock.now()))] : [];
+    // Its parts were emptied by the deletion, so an edit made elsewhere since then still counts.
+    const updatedAt = stampAfter(stored.updatedAt, context.clock.now());
+    return reviveDeleted ? [{ ...blankDay(date, stored.updatedAt), updatedAt }] : [];
   }
   const undecided = stored.locationId === null || stored.placeUnsettled;
   return stored.source === 'forecast' && undecided ? [stored] : [];
