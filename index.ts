@@ -1,0 +1,5 @@
+import 'expo-router/entry';
+
+import { registerWidgets } from '@/widgets/register-widgets';
+
+registerWidgets();
