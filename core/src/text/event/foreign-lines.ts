@@ -30,7 +30,9 @@ function afterKnownPlace(text: string, known: KnownText): string {
 /** What someone typed into an event outside the app: plain lines, in order and once each. */
 export function foreignLines(found: EventText, known: KnownText): string[] {
   const seen = new Set(
-    known.lines.flatMap((entry) => [...splitLines(entry), ...unmarkedLines(entry)]).map(keyOf),
+    known.lines
+      .flatMap((entry) => [entry, ...splitLines(entry), ...unmarkedLines(entry)])
+      .map(keyOf),
   ).add('');
   const { title, lines } = parseEvent(found);
   const fromTitle =

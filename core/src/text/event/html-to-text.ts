@@ -35,7 +35,9 @@ function showsAddress(label: string, address: string): boolean {
 }
 
 /** What a reader sees of the HTML that calendars make, with each link's address in brackets. */
-export function htmlToText(html: string): string {
+export function htmlToText(source: string): string {
+  // An app that knows no HTML adds its plain text after the document.
+  const [html = '', ...appended] = source.split(/<\/html>/i);
   // Text and tags alternate.
   const pieces = html.replace(UNSEEN, '').split(TAG);
   const closed = new Set(pieces.filter((piece) => piece.startsWith('</')).map(nameOf));
@@ -50,8 +52,8 @@ export function htmlToText(html: string): string {
     if (more) atLineStart = more.endsWith('\n');
   };
 
-  const writeText = (source: string, nextTag: string): void => {
-    const lines = source.split(/\r?\n/);
+  const writeText = (piece: string, nextTag: string): void => {
+    const lines = piece.split(/\r?\n/);
     while (lines.length > 1 && atLineStart && !lines[0]?.trim()) lines.shift();
     while (ENDS_LINE.test(nameOf(nextTag)) && lines.at(-1)?.trim() === '') lines.pop();
     write(decodeEntities(wrapped ? lines.join(' ').replace(/ +/g, ' ') : lines.join('\n')));
@@ -81,5 +83,5 @@ export function htmlToText(html: string): string {
     if (index % 2 === 0) writeText(piece, pieces[index + 1] ?? '');
     else writeTag(piece, pieces[index - 2] ?? '', pieces[index - 1] ?? '');
   });
-  return text;
+  return text + appended.join('</html>').trim();
 }

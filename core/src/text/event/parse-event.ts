@@ -18,8 +18,8 @@ export interface ParsedEvent {
 }
 
 function parseLine(text: string): Line {
+  if (!text.trim()) return { form: 'blank', text };
   const line = comparable(text);
-  if (!line) return { form: 'blank', text };
   const detail = readDetailLine(line);
   if (detail) return { form: 'detail', text, detail };
   return { form: isGeneratedDescription(line) ? 'description' : 'typed', text };

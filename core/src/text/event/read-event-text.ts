@@ -46,7 +46,7 @@ function findDescription(block: Line[]): Line | undefined {
 
 /** Takes the weather from the lines above the first blank one, and leaves the rest. */
 function readLines(lines: Line[]): { shown: Partial<DayWeather>; rest: Line[] } {
-  const blank = lines.findIndex(({ text }) => !text.trim());
+  const blank = lines.findIndex(({ form }) => form === 'blank');
   const block = blank < 0 ? lines : lines.slice(0, blank);
   const description = findDescription(block);
   const shown = { description: oneLine(description?.text ?? '') };
