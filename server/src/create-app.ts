@@ -15,7 +15,10 @@ import type { WeatherSource } from './weather/weather-source';
 
 /** The middleware that every request passes, with no routes yet. */
 export function createBaseApp({ logger, settings }: Context): Express {
-  return express().disable('etag').use(logRequests(logger), standardHeaders(settings.CORS_ORIGINS));
+  return express()
+    .disable('etag')
+    .set('trust proxy', settings.TRUST_PROXY ?? false)
+    .use(logRequests(logger), standardHeaders(settings.CORS_ORIGINS));
 }
 
 export function createApp(

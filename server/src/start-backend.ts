@@ -22,7 +22,7 @@ export async function startBackend(
 ): Promise<Backend> {
   const { settings } = given;
   const context = { ...given, database: await openDatabase(settings.DATABASE_URL) };
-  const limits = createRateLimits(settings);
+  const limits = createRateLimits(context);
   const guards = createGuards(context, limits);
   const app = createApp(context, createWeather(context), guards, limits);
   const listener = await listen(app, settings.PORT, settings.HOST);

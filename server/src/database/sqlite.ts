@@ -1,7 +1,18 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DataSource } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import type { Database, Work } from './database';
 import { ENTITIES } from './entities';
 import { MIGRATIONS } from './migrations';
+
+/** This switch, unlike other statements, fails at once if another process is making it too. */
+async function switchToWal(manager: EntityManager, triesLeft: number = 100): Promise<void> {
+  await manager.query('PRAGMA journal_mode = WAL').catch(async (error: { code?: string }) => {
+    if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
+    await sleep(50);
+    await switchToWal(manager, triesLeft - 1);
+  });
+}
 
 export async function connectToSqlite(file: string): Promise<Database> {
   const source = await new DataSource({
@@ -9,9 +20,9 @@ export async function connectToSqlite(file: string): Promise<Database> {
     database: file,
     entities: ENTITIES,
     migrations: MIGRATIONS,
-    enableWAL: true,
   }).initialize();
   const { manager } = source.createQueryRunner();
+  await switchToWal(manager);
   // In WAL mode the default would let a power cut undo an acknowledged write.
   await manager.query('PRAGMA synchronous = FULL');
 

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@skykept/core';
 import type { RequestHandler } from 'express';
 import { MemoryStore, rateLimit } from 'express-rate-limit';
 import type { Options } from 'express-rate-limit';
-import type { ServerSettings } from '../settings';
+import type { Context } from '../context';
 
 const GUESS_WINDOW_MS = 10 * MINUTE_MS;
 /** Many phones can stand behind one carrier's address. */
@@ -21,13 +21,16 @@ const byToken: Partial<Options> = {
   keyGenerator: (_request, response) => response.locals.tokenHash,
 };
 
-export function createRateLimits(settings: ServerSettings): RateLimits {
+export function createRateLimits({ settings, logger }: Context): RateLimits {
   const stores: MemoryStore[] = [];
+  // The library checks each limiter's first request for signs of a proxy that is not trusted.
+  const warn = (err: unknown): void =>
+    logger.warn({ err }, 'Rate limits may count the wrong address. Check TRUST_PROXY.');
 
   function limiter(error: string, options: Partial<Options>): RequestHandler {
     const store = new MemoryStore();
     stores.push(store);
-    return rateLimit({ store, message: { error }, ...options });
+    return rateLimit({ store, message: { error }, logger: { warn, error: warn }, ...options });
   }
 
   const guesses = (options: Partial<Options>): RequestHandler =>

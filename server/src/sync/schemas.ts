@@ -91,6 +91,6 @@ export const dayBody = record({
     if (highC < lowC) refuse('highC', 'must not be below lowC');
     if (emojis.length === 0) refuse('emojis', 'must not be empty on a day with temperatures');
   } else if (highC !== lowC || emojis.length > 0) {
-    refuse(highC === null ? 'highC' : 'lowC', 'may be null only on a day with no weather');
+    refuse(highC === null ? 'highC' : 'lowC', 'must be a number on a day that has weather');
   }
 });
