@@ -1,6 +1,7 @@
 /** Both texts, with no line twice. */
 export function joinNotes(earlier: string, later: string): string {
-  if (later.startsWith(earlier)) return later;
+  const goesOn = later.startsWith(earlier) && !/^[\p{L}\p{N}]/u.test(later.slice(earlier.length));
+  if (earlier === '' || goesOn) return later;
   const earlierLines = new Set(earlier.split('\n').map((line) => line.trim()));
   const added = later
     .split('\n')

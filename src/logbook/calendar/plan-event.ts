@@ -56,19 +56,20 @@ function whileWriting(link: EventLink, moreKnown: string[]): EventLink {
   };
 }
 
-/** Done once a change, so that an unlinked phone on the same calendar starts no tug of war. */
 function planNoEvent(
   row: DayRow,
   link: EventLink,
   events: MarkedEvent[],
   facts: PlanningFacts,
 ): EventPlan | null {
-  if (row.event === 'written') return null;
-  const plan = { row, link, text: null, keep: null, write: false, remove: events };
+  // An event that comes back to its date is an unlinked phone's: removing it starts a tug of war.
+  const remove = row.event === 'written' ? events.filter((event) => !event.onItsDate) : events;
+  if (row.event === 'written' && remove.length === 0) return null;
+  const plan = { row, link, text: null, keep: null, write: false, remove };
   if (isDeleted(row.version)) return plan;
   // Weather is on its way, unless the day was deleted and added again.
   if (row.version.editedAt.values === EPOCH) return { ...plan, remove: [] };
-  const { day, joined } = keepOutsideText(row.version, events, link, facts);
+  const { day, joined } = keepOutsideText(row.version, remove, link, facts);
   return { ...plan, row: withVersion(row, day), link: whileWriting(link, joined) };
 }
 
