@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 import { LOOPBACK, freePort } from './launch/ports';
 import { createProcessGroup } from './launch/process-group';
 import { untilAnswers, untilBundled } from './launch/readiness';
@@ -29,10 +31,10 @@ function startApp(platform: string, port: number, backendUrl: string): void {
       stdio: ['ignore', 'ignore', 'inherit'],
     });
   } else {
-    group.startNode('The build', [EXPO, `run:${platform}`, '--port', String(port)], {
-      env,
-      stdio: 'inherit',
-    });
+    const options = { env, stdio: 'inherit' } as const;
+    // A native project left by a release build would install this build over the real app.
+    execFileSync(process.execPath, [EXPO, 'prebuild', '--no-install', '-p', platform], options);
+    group.startNode('The build', [EXPO, `run:${platform}`, '--port', String(port)], options);
   }
 }
 

@@ -17,6 +17,9 @@ export function createProcessGroup(): ProcessGroup {
   const stop = (): void => controller.abort();
   const exits: Promise<unknown>[] = [];
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
+  // A signal sent to npm alone ends at its shell, which leaves this process an orphan.
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && stop(), 500).unref();
 
   return {
     stopping,

@@ -5,8 +5,7 @@
 .month {
   display: grid;
   flex: 1;
-  grid-template: auto / repeat(7, minmax(0, 1fr));
-  grid-auto-rows: minmax(min-content, 1fr);
+  grid-template: min-content / repeat(7, minmax(0, 1fr));
   gap: 4px;
 }
 .weekday {
@@ -75,4 +74,18 @@
 }
 .panel .chip button:hover {
   color: var(--danger);
+}
+
+@media (max-width: 600px) {
+  .month {
+    gap: 2px;
+    margin-inline: -12px;
+  }
+  .day {
+    padding: 1px;
+  }
+  .panel .event {
+    padding: 2px;
+    font-size: 10px;
+  }
 }

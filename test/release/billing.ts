@@ -1,0 +1,2 @@
+// Takes a store's place in the release check, which bundles the app and never runs it.
+export const entitlementService = {};
