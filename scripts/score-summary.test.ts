@@ -50,6 +50,11 @@ test.each([
   expect(() => readDays(fileOf(`${lineOf(hour)}\n${line}`))).toThrow(message);
 });
 
+test('a time may have a space, and no colon in its offset', () => {
+  const [day] = readDays(fileOf(lineOf({ ...hour, time: '2027-01-07 07:00:00+0100' })));
+  expect(day.hours[0].time).toBe(hour.time);
+});
+
 test('an empty file is not a pass', () => {
   expect(() => readDays(fileOf('\n'))).toThrow('days.jsonl: it holds no days');
 });

@@ -6,9 +6,15 @@ import { z } from 'zod';
 
 import { conditionOfWmo } from '@server/weather/wmo-codes';
 
+/** Data tools write "2027-01-07 06:00:00+0100" for the same time. */
+const timeSchema = z
+  .string()
+  .transform((time) => time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true, error: 'expected a time like 2027-01-07T06:00:00+01:00' }));
+
 const hourSchema = z
   .object({
-    time: z.iso.datetime({ offset: true }),
+    time: timeSchema,
     tempC: z.number(),
     wmo: z.int().nullable(),
     isDay: z.boolean().nullable().default(null),
@@ -27,7 +33,7 @@ const daySchema = z.object({
     .min(1, 'a day needs at least one hour')
     .refine(
       (hours) => new Set(hours.map(({ time }) => time.slice(0, 10))).size <= 1,
-      'they must all fall on one date',
+      "they must all fall on one date, in the place's own offset",
     ),
 });
 
