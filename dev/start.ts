@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 
 import { LOOPBACK, freePort } from './launch/ports';
 import { createProcessGroup } from './launch/process-group';
@@ -7,6 +8,9 @@ import { untilAnswers, untilBundled } from './launch/readiness';
 const EXPO = require.resolve('expo/bin/cli');
 /** How the Android emulator reaches its host's loopback. */
 const EMULATOR_HOST = '10.0.2.2';
+
+// Expo gives the app the backend address in this file, so it must count here too.
+if (existsSync('.env')) process.loadEnvFile();
 
 const group = createProcessGroup();
 

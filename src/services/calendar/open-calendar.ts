@@ -10,6 +10,7 @@ import { findCalendar } from './find-calendar';
 import { isUnchanged, listCalendars } from './list-calendars';
 import type { ListedCalendar } from './list-calendars';
 import { copyEvent, listEvents } from './list-events';
+import type { ListedEvent } from './list-events';
 import { isMarked, toMarkedEvent } from './marked-event';
 import type { ListedMarked } from './marked-event';
 
@@ -54,16 +55,19 @@ export function openCalendar(device: CalendarDevice, calendar: ListedCalendar): 
   }
 
   async function reread(before: ListedMarked): Promise<ListedMarked | null> {
+    const ios = device.platform === 'ios';
     // After a resync on Android, both ids can name a twin event in another calendar.
-    if (device.platform === 'android' && (await isGone())) return null;
-    const byId = await lookUp(before.id);
-    const nearby = canList && byId?.startMs !== before.startMs ? await listNear(before.days) : [];
-    const candidates = [...(byId ? [byId] : []), ...nearby].filter(
-      ({ markerDate }) => markerDate === before.markerDate,
-    );
-    const same = candidates.find(
-      ({ id, startMs }) => id === before.id && startMs === before.startMs,
-    );
+    if (!ios && (await isGone())) return null;
+    const hasItsMarker = (event: ListedEvent | null): event is ListedMarked =>
+      event?.markerDate === before.markerDate;
+    const isSame = ({ id, startMs }: ListedMarked): boolean =>
+      id === before.id && startMs === before.startMs;
+
+    const direct = ios ? await listEvents(device, native, before.days) : [await lookUp(before.id)];
+    const candidates = direct.filter(hasItsMarker);
+    if (!candidates.some(isSame))
+      candidates.push(...(await listNear(before.days)).filter(hasItsMarker));
+    const same = candidates.find(isSame);
     if (same) return same;
 
     const wasMoved = ({ id, native: event }: ListedMarked): boolean =>
