@@ -8,12 +8,14 @@ export const AIRPORT_NICKNAMES = tableOf(`
   SEA=SeaTac ATL=Hartsfield-Jackson PHX=Sky_Harbor GIG=Galeão CGH=Congonhas AEP=Aeroparque
   SIN=Changi BKK=Suvarnabhumi,สุวรรณภูมิ KUL=KLIA,KLIA2 MNL=NAIA CGK=Soekarno-Hatta HND=Haneda,羽田
   JNB=OR_Tambo SVO=Sheremetyevo,Шереметьево VKO=Vnukovo,Внуково LED=Pulkovo,Пулково
+  MDW=Midway_Airport
 `);
 
 /** Parts of airports' names that the data lacks. */
 export const AIRPORT_NAME_PARTS = tableOf(`
   NRT=成田 KIX=関西 ITM=伊丹,Itami CTS=新千歳 NGO=中部 PVG=浦东 SHA=虹桥 PKX=大兴 TPE=桃園 ICN=인천
   GMP=김포 PUS=김해 DME=Домодедово KBP=Бориспіль LIS=Portela WAW=Chopina,Okęcie LAS=McCarran
+  MEL=Tullamarine ZRH=Kloten VIE=Schwechat GVA=Cointrin KRK=Balice BUD=Ferihegy
 `);
 
 /** The town served, where the data names only the one beside the runway. */

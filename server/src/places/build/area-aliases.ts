@@ -1,4 +1,4 @@
-import { entriesOf, keySet, tableOf } from '../words/word-list';
+import { entriesOf, tableOf } from '../words/word-list';
 
 /** The languages in which countries are recognised. */
 export const LANGUAGES = entriesOf(`
@@ -7,16 +7,19 @@ export const LANGUAGES = entriesOf(`
   th tr uk ur uz vi zh zh-Hant
 `);
 
-/** A country's name in some language, but far more often a town's. */
-export const TOWNS_NOT_COUNTRIES = keySet('Granada Salvador Columbia Norfolk Guadalupe عمان');
+/** The name to show, where the data's is not the usual one in English. */
+export const SHOWN_NAMES = tableOf(`
+  CD=DR_Congo CG=Republic_of_the_Congo HK=Hong_Kong MO=Macau MM=Myanmar DE.16=Berlin
+  DE.08=Rhineland-Palatinate DE.01=Baden-Württemberg ES.55=Castile_and_León
+`);
 
 /** Names that the data lacks. A subject is a country, or a country and one of its regions. */
 export const AREA_NAMES = tableOf(`
   US=USA,United_States_of_America,America,EEUU GB=UK,Great_Britain,Britain NL=Holland,The_Netherlands
   CZ=Czech_Republic,Česká_republika TR=Turkey AE=UAE KR=Korea,Republic_of_Korea,한국 CI=Ivory_Coast
   RU=Russian_Federation CN=PRC,People's_Republic_of_China,Mainland_China IE=Republic_of_Ireland
-  MM=Myanmar,Burma SZ=Swaziland MK=Macedonia CD=DRC,DR_Congo,Congo,Democratic_Republic_of_the_Congo
-  CG=Congo BA=Bosnia TL=East_Timor NZ=Aotearoa BS=The_Bahamas GM=The_Gambia MO=Macau VA=Vatican
+  MM=Burma SZ=Swaziland MK=Macedonia CD=DRC,Congo,Democratic_Republic_of_the_Congo
+  CG=Congo BA=Bosnia TL=East_Timor NZ=Aotearoa BS=The_Bahamas GM=The_Gambia MO=Macao VA=Vatican
   GB:England=Angleterre,Inglaterra,Inghilterra,Engeland GB:Wales=Cymru
   GB:Scotland=Schottland,Écosse,Escocia,Scozia ES:Catalonia=Cataluña ES:Basque_Country=Euskadi
   IT:Tuscany=Toskana,Toscane IT:Sicily=Sizilien,Sicile IT:Sardinia=Sardinien,Sardaigne
@@ -49,4 +52,6 @@ export const ROUGH_NAMES = tableOf(`
   PT:Faro=Algarve PT=Alentejo FR=Provence,Alsace,Côte_d'Azur,Burgundy,Champagne,Alps
   IT=South_Tyrol,Südtirol,Alto_Adige,Dolomites,Cinque_Terre GR=Santorini,Cyclades,Kefalonia
   DE=Black_Forest,Schwarzwald,Allgäu,Harz,Rügen NO=Lofoten SJ=Svalbard AR=Patagonia MY=Borneo ID=Java
+  IT:Lombardy=Lake_Como CH=Lake_Geneva
+  GB:Northern_Ireland=County_Down,Co_Down,Antrim,Armagh,Fermanagh,Tyrone,Londonderry
 `);

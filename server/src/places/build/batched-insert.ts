@@ -13,7 +13,7 @@ const ROWS_PER_BATCH = 100;
 export function batchedInsert(database: Database, table: string): BatchedInsert {
   const width = database.prepare(`SELECT * FROM ${table}`).columns().length;
   const placeholders = `(${Array(width).fill('?').join()})`;
-  const prepare = (rows: number): Statement<[Value[]]> =>
+  const prepare = (rows: number): Statement =>
     database.prepare(
       `INSERT OR IGNORE INTO ${table} VALUES ${Array(rows).fill(placeholders).join()}`,
     );

@@ -22,6 +22,7 @@ export const ENGLISH_NAMES = tableOf(`
   UA:Kryvyy_Rih=Kryvyi_Rih UA:Mykolayiv=Mykolaiv UA:Vinnytsya=Vinnytsia UA:Uzhgorod=Uzhhorod
   IE:Gaillimh=Galway IE:Cill_Airne=Killarney IE:Cluain_Meala=Clonmel IE:Trá_Mhór=Tramore
   IE:An_Muileann_gCearr=Mullingar IE:An_Ros=Rush LB:Jbaïl=Byblos MA:El_Jadid=El_Jadida
+  IS:Norðurþing=Húsavík GB:Hay=Hay-on-Wye FR:Argeles=Argelès-sur-Mer
 `);
 
 /** Names that count as much as the main one: everyday short forms, and home forms with rivals. */
@@ -31,6 +32,16 @@ export const OTHER_MAIN_NAMES = tableOf(`
   ZA:Port_Elizabeth=Gqeberha IN:Allahābād=Prayagraj IN:Gurgaon=Gurugram GB:Kingston_upon_Hull=Hull
   IT:Rome=Roma IT:Milan=Milano IT:Genoa=Genova PT:Lisbon=Lisboa ES:Palma=Palma_de_Mallorca
   GB:Newcastle_upon_Tyne=Newcastle
+  AR:Buenos_Aires=CABA,Capital_Federal,Cdad._Autónoma_de_Buenos_Aires
+  JO:Amman=عمان
+  UA:Odesa=Odessa
+`);
+
+/** Islands that people search for, under the town to offer. */
+export const ISLAND_NAMES = tableOf(`
+  ES:Palma=Mallorca,Majorca ES:Maó=Menorca ES:Santa_Cruz_de_Tenerife=Tenerife ES:Arrecife=Lanzarote
+  ES:Puerto_del_Rosario=Fuerteventura GR:Firá=Santorini GR:Argostóli=Kefalonia GB:Portree=Skye
+  US:Kahului=Maui US:Honolulu=Oahu US:Lihue=Kauai NO:Svolvær=Lofoten DE:Westerland=Sylt
 `);
 
 /** Countries whose main names carry a scholar's accents (Hyderābād) that English leaves off. */

@@ -28,7 +28,7 @@ function partsOf(name: string): string[] {
 /** The better known of its municipality, which may be a suburb, and the first town in its name. */
 function townServed(index: IndexReader, airport: SourceAirport): Town {
   const inName = partsOf(airport.name);
-  const stated = partsOf(TOWNS_SERVED.get(airport.code)?.[0] ?? airport.municipality);
+  const stated = (TOWNS_SERVED.get(airport.code) ?? airport.municipality.split(/[/,(]/)).map(keyOf);
   const nearby = index
     .townsNamed([...inName, ...stated])
     .filter((town) => town.kind !== NAME_KIND.ending)

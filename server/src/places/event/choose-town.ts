@@ -1,33 +1,42 @@
 import { distanceKm } from '../geometry/sphere';
 import { depthOf, FAME, liesIn, regionOf, type Town } from '../store/records';
-import type { ParsedText } from './parse-text';
-import { NEIGHBOURS_KM, type Reading } from './readings';
+import { FLIGHT_NUMBER } from '../words/travel-words';
+import type { ParsedText } from './parse/parse-text';
+import { NEIGHBOURS_KM, type Reading } from './reading';
 
 const SUBURB_KM = 12;
+const BETWEEN_CHOICES = /^(?:or|and|oder|und|ou|et|vs?|[/&+])$/;
+
+/** The areas that a town's name may stand for, as provinces are named for their capitals. */
+function provincesOf({ span, town }: Reading): string[] {
+  const paths = span.areas.map(({ path }) => path);
+  const own = paths.filter((path) => depthOf(path) > 0 && liesIn(town, path));
+  return own.length > 0 ? own : [town.area];
+}
+
+/** "28014 Madrid", "São Paulo - SP" and "Kyoto, Kyoto" can only mean the town. */
+function isSurelyTown({ qualifiers }: ParsedText, readings: Reading[], reading: Reading): boolean {
+  const { span, town, hasPostcode } = reading;
+  const provinces = provincesOf(reading);
+  const isProvinceGivenAgain = qualifiers
+    .filter(({ start }) => start >= span.end)
+    .flatMap(({ areas }) => areas)
+    .some(
+      ({ path, isCode }) => provinces.includes(path) || (isCode && path === regionOf(town.area)),
+    );
+  const mentions = readings.filter((one) => one.town.id === town.id && one.placement === 'alone');
+  return hasPostcode || isProvinceGivenAgain || mentions.length > 1;
+}
 
 /** In "Marbella, Málaga" the better-known name is only the province. */
-function townWithin(parsed: ParsedText, readings: Reading[], outer: Reading): Reading | undefined {
-  const { span } = outer;
-  const regions = span.areas.filter(({ path }) => depthOf(path) > 0 && liesIn(outer.town, path));
-  const paths = regions.length > 0 ? regions.map(({ path }) => path) : [outer.town.area];
-  const isRegionGivenAgain = parsed.qualifiers.some(
-    ({ start, areas }) =>
-      start >= span.end &&
-      areas.some(
-        ({ path, isCode }) =>
-          paths.includes(path) || (isCode && path === regionOf(outer.town.area)),
-      ),
-  );
-  const isNamedTwice = readings.some(
-    (other) => other !== outer && other.town.id === outer.town.id && other.placement === 'alone',
-  );
-  if (outer.hasPostcode || isRegionGivenAgain || isNamedTwice) return undefined;
+function townWithin(readings: Reading[], outer: Reading): Reading | undefined {
+  const segmentStart = outer.span.start - outer.span.before.length;
   return readings.find(
-    ({ span: inner, town, placement }) =>
+    ({ span, town, placement }) =>
       placement === 'alone' &&
-      inner.end + inner.after.length >= span.start - span.before.length &&
-      inner.end <= span.start &&
-      paths.some((path) => liesIn(town, path)),
+      span.end <= outer.span.start &&
+      span.end + span.after.length >= segmentStart &&
+      provincesOf(outer).some((path) => liesIn(town, path)),
   );
 }
 
@@ -43,21 +52,32 @@ function cityAround(readings: Reading[], { town }: Reading): Reading | undefined
 }
 
 /** "Paris or Rome" and "London / New York" do not say where the day is spent. */
-function isOneOfSeveral({ tokens }: ParsedText, readings: Reading[], best: Reading): boolean {
+function isOneOfSeveral({ tokens }: ParsedText, readings: Reading[], chosen: Reading): boolean {
   return readings.some(({ span, town }) => {
-    if (town.fame < FAME.famous || distanceKm(town, best.town) < 2 * NEIGHBOURS_KM) return false;
-    const [first, second] = span.start < best.span.start ? [span, best.span] : [best.span, span];
-    const between = tokens.slice(first.end, second.start).map(({ word }) => word);
-    return /^(?:or|and|oder|und|ou|et|vs?|[/&+])$/.test(
-      between.join(' ') || (second.tokens[0]?.gap.trim() ?? ''),
-    );
+    if (town.fame < FAME.famous || distanceKm(town, chosen.town) < 2 * NEIGHBOURS_KM) return false;
+    const secondStart = Math.max(span.start, chosen.span.start);
+    const words = tokens.slice(Math.min(span.end, chosen.span.end), secondStart);
+    const between = words.map(({ word }) => word).join(' ') || tokens[secondStart]?.gap.trim();
+    return BETWEEN_CHOICES.test(between ?? '');
   });
 }
 
+/** "Helsinki - Ivalo (AY601)" goes to the second town, however small. */
+function flightDestination({ text }: ParsedText, readings: Reading[]): Reading | undefined {
+  if (!FLIGHT_NUMBER.test(text)) return undefined;
+  const stops = readings.filter(
+    ({ placement, isConfirmed }) => placement === 'alone' && !isConfirmed,
+  );
+  return stops.find(
+    ({ span }) =>
+      /[-–—]/.test(span.tokens[0]?.gap ?? '') && stops.some((from) => from.span.end === span.start),
+  );
+}
+
 export function chooseTown(parsed: ParsedText, readings: Reading[]): Town | null {
-  const [best] = readings;
+  const best = flightDestination(parsed, readings) ?? readings[0];
   if (!best) return null;
-  const chosen = townWithin(parsed, readings, best) ?? best;
+  const chosen = isSurelyTown(parsed, readings, best) ? best : (townWithin(readings, best) ?? best);
   if (!chosen.isConfirmed && isOneOfSeveral(parsed, readings, chosen)) return null;
   return (cityAround(readings, chosen) ?? chosen).town;
 }

@@ -1,15 +1,20 @@
 import type { IndexReader } from '../store/index-reader';
 import type { Town } from '../store/records';
-import { airportTown } from './airports';
+import { townByAirportCode } from './airports/by-code';
+import { townByAirportName } from './airports/by-name';
 import { chooseTown } from './choose-town';
-import { stopsOf, withoutLinks } from './clean-text';
-import { parseText } from './parse-text';
-import { findReadings } from './readings';
+import { findReadings } from './find-readings';
+import { parseText } from './parse/parse-text';
+import { stopsOf } from './parse/stops';
 
 /** The town in a calendar event's location text. A wrong town is worse than none. */
 export function resolveEventText(index: IndexReader, text: string): Town | null {
-  const stops = stopsOf(withoutLinks(text));
+  const stops = stopsOf(text);
   const parsed = parseText(index, stops.at(-1) ?? '');
   const readings = findReadings(parsed);
-  return airportTown(parsed, readings, stops.length > 1) ?? chooseTown(parsed, readings);
+  return (
+    townByAirportCode(parsed, stops.length > 1) ??
+    townByAirportName(parsed, readings) ??
+    chooseTown(parsed, readings)
+  );
 }

@@ -3,13 +3,17 @@ import { resolveEventText } from '../event/resolve-event-text';
 import { describeTown } from '../store/describe-town';
 import type { IndexReader } from '../store/index-reader';
 import { depthOf } from '../store/records';
-import { fold, foldedWords, joinKey } from '../text/fold';
+import { foldedWords, hasSameAccents, joinKey } from '../text/fold';
 import { type Match, matchName } from './match-name';
 import { matchQualified } from './match-qualified';
 
 const MOST_RESULTS = 10;
+/** More than a town, a region and a country ever take. */
+const MOST_WORDS = 14;
 const CHIEF_TOWN_COST = 2.5;
-const SAME_ACCENTS_BONUS = 1.5;
+const SHORT_NAME = 3;
+/** In a very short name the accents are most of what tells Bø from Bo. */
+const ACCENTS_BONUS = { shortName: 3.5, longName: 1 };
 
 /** "Bali" and "Iceland" are not towns, so offer the best-known one there. */
 function matchArea(index: IndexReader, words: string[]): Match[] {
@@ -20,27 +24,39 @@ function matchArea(index: IndexReader, words: string[]): Match[] {
     .map((town) => ({ town, score: town.fame - CHIEF_TOWN_COST }));
 }
 
+function matchAddress(index: IndexReader, query: string): Match[] {
+  const town = resolveEventText(index, query);
+  return town ? [{ town, score: 0 }] : [];
+}
+
 function findMatches(index: IndexReader, query: string, name: string): Match[] {
   const words = foldedWords(query);
   const nameWords = foldedWords(name);
-  if (words.length === 0) return [];
-  const matches = [
-    ...matchName(index, words),
-    ...matchQualified(index, words, nameWords.length),
-    ...matchArea(index, words),
+  if (words.length === 0 || words.length > MOST_WORDS) return matchAddress(index, query);
+  const readings = [
+    () => [
+      ...matchName(index, words),
+      ...matchQualified(index, words, nameWords.length),
+      ...matchArea(index, words),
+    ],
+    () => matchAddress(index, query),
+    // The country first: "Portugal Porto".
+    () => matchQualified(index, [...words.slice(1), ...words.slice(0, 1)], 0),
+    // What follows the comma is unknown or wrong. The results show their regions, so offer them.
+    () => (nameWords.length > 0 ? matchName(index, nameWords) : []),
   ];
-  if (matches.length > 0) return matches;
-  const inAddress = resolveEventText(index, query);
-  if (inAddress) return [{ town: inAddress, score: 0 }];
-  // What follows the comma is unknown or wrong. The results show their regions, so offer them.
-  return nameWords.length > 0 ? matchName(index, nameWords) : [];
+  for (const read of readings) {
+    const matches = read();
+    if (matches.length > 0) return matches;
+  }
+  return [];
 }
 
 export function searchTowns(index: IndexReader, query: string): Place[] {
-  const name = (query.normalize('NFKC').split(',')[0] ?? '').trim().toLowerCase();
-  const hasAccents = fold(name) !== name;
+  const name = (query.normalize('NFKC').split(',')[0] ?? '').trim();
+  const bonus = name.length <= SHORT_NAME ? ACCENTS_BONUS.shortName : ACCENTS_BONUS.longName;
   const rank = ({ town, score }: Match): number =>
-    score + (hasAccents && town.name.toLowerCase().startsWith(name) ? SAME_ACCENTS_BONUS : 0);
+    score + (hasSameAccents(name, town.name) ? bonus : 0);
 
   const places = new Map<string, Place>();
   for (const { town } of findMatches(index, query, name).sort((a, b) => rank(b) - rank(a))) {

@@ -13,7 +13,8 @@ function hasNamesakeInRegion(index: IndexReader, town: Town): boolean {
 export function describeTown(index: IndexReader, town: Town): Place {
   const { name, area, latitude, longitude, timezone } = town;
   const county = hasNamesakeInRegion(index, town) ? index.areaName(area) : null;
-  const levels = new Set([county, index.areaName(regionOf(area))]);
+  const isTelling = county !== null && keyOf(county) !== keyOf(name);
+  const levels = new Set([isTelling ? county : null, index.areaName(regionOf(area))]);
   const region = [...levels].filter(Boolean).join(', ') || null;
   const country = index.areaName(countryOf(area)) ?? countryOf(area);
   return { name, region, country, latitude, longitude, timezone };

@@ -14,15 +14,21 @@ export interface Town extends Coordinates {
   isDistrict: Flag;
 }
 
-/** Levels of fame: roughly a market town or resort, a county town, and a city known abroad. */
-export const FAME = { known: 4.8, notable: 6.2, famous: 7.2 } as const;
+/** Levels of fame: roughly a village, a resort, a county town, a city and a world city. */
+export const FAME = { village: 4, known: 4.8, notable: 6.2, famous: 7.2, worldwide: 8.8 } as const;
 
-/** For Frankfurt am Main: itself, "Frankfurt", "Francfort" and "Main". */
-export const NAME_KIND = { main: 0, short: 1, alternate: 2, ending: 3 } as const;
+/**
+ * Frankfurt am Main has the short name "Frankfurt", the alternate "Francfort" and the ending "Main".
+ * An alternate is contested when it is another town's own name, as Hong Kong's "Victoria" is.
+ */
+export const NAME_KIND = { main: 0, short: 1, alternate: 2, contested: 3, ending: 4 } as const;
 export type NameKind = (typeof NAME_KIND)[keyof typeof NAME_KIND];
 
 /** The fame that a town gives up when found by each kind of name. */
-export const NAME_COST: Record<NameKind, number> = { 0: 0, 1: 0.4, 2: 1.3, 3: 3.2 };
+export const NAME_COST: Record<NameKind, number> = { 0: 0, 1: 0.6, 2: 1.3, 3: 2.9, 4: 3.2 };
+
+/** So that Sion is the Swiss town, although it is also a name of Jerusalem. */
+const MOST_CONTESTED_FAME = 5.8;
 
 export interface NamedTown extends Town {
   key: string;
@@ -53,6 +59,12 @@ export interface AirportTown extends Town {
   isLarge: Flag;
 }
 
+/** How well a town is known by the name that found it. */
+export function fameByName({ fame, kind }: NamedTown): number {
+  const most = kind === NAME_KIND.contested ? MOST_CONTESTED_FAME : Infinity;
+  return Math.min(fame - NAME_COST[kind], most);
+}
+
 export function countryOf(path: string): string {
   return path.slice(0, 2);
 }
@@ -67,5 +79,5 @@ export function depthOf(path: string): number {
 }
 
 export function liesIn(town: Town, path: string): boolean {
-  return `${town.area}.`.startsWith(`${path}.`);
+  return town.area.startsWith(path) && (town.area[path.length] ?? '.') === '.';
 }

@@ -1,8 +1,13 @@
 /** Raise it with any change to the tables or to what the build writes in them. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
+
+/** Fame as the one-byte number by which names are sorted. */
+export function toWeight(fame: number): number {
+  return Math.round(10 * fame);
+}
 
 /** Names of this weight have a small index of their own, which answers short prefixes. */
-export const LEADING_WEIGHT = 65;
+export const LEADING_WEIGHT = toWeight(6.5);
 
 export const TABLES = `
   CREATE TABLE towns (

@@ -43,3 +43,9 @@ export function joinKey(words: string[]): string {
 export function keyOf(text: string): string {
   return joinKey(foldedWords(text));
 }
+
+/** The text has accents, and is the name with just those: "San José" rather than San Jose. */
+export function hasSameAccents(text: string, name: string): boolean {
+  const typed = text.toLowerCase();
+  return typed === name.toLowerCase() && typed !== fold(typed);
+}

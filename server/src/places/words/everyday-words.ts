@@ -49,6 +49,8 @@ export const EVERYDAY_WORDS = keySet(`
   thuis werk kerk huis hemma jobbet skolan hjemme hytta skole koti mokki koulu praca szkola biuro doma
   ev okul rumah kantor pasar дом дома работа школа дача центр парк 自宅 会社 学校 本社 公司 家 中央 中心
   病院 医院 食堂 公园 公園 집 회사 학교
+  mama papa mum mom dad line europe europa asia africa america oceania
+  lido david george mary elizabeth maria tyler norman allen gilbert
 `);
 
 /** Real towns when alone, but too ordinary a word to be picked out of a longer name. */

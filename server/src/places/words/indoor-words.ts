@@ -8,6 +8,8 @@ export const ROOM_WORDS = keySet(`
   vergaderzaal vergaderruimte vergaderkamer rum motesrum konferensrum moterom modelokale lokale
   neuvotteluhuone kokoushuone huone salka zasedacka mistnost targyalo terem odasi salonu ruang
   переговорная переговорка комната зал кабинет аудитория кімната αιθουσα 会議室 会议室 會議室 회의실
+  cr mtg
+  conference_room conference_hall salle_de_conference sala_de_conferencias sala_conferenze
 `);
 
 /** What is written beside a room's name: where it is in the building, and what it holds. */

@@ -5,6 +5,7 @@ export const PERSON_OPENINGS = keySet(`
   with chez bei bij hos avec mit con com met med casa_de casa_da casa_do casa_di maison_de call ring
   phone text ask meet for dr doctor prof professor mr mrs ms miss mme herr frau sr sra aunt auntie uncle
   grandma grandpa granny nana cousin oma opa tante onkel tia tio zia zio coach
+  vs
 `);
 
 /** Given names. Many are towns too, and a town straight after one is a surname. */

@@ -23,3 +23,5 @@ export const STREET_OPENINGS = keySet(`
 /** Streets that are written as one word: "Bahnhofstraße". */
 export const ONE_WORD_STREET =
   /.{3}(?:strasse|str|gasse|platz|allee|weg|straat|laan|gracht|plein|gatan?|gade|vagen|veien|vej|katu)$/;
+
+export const HOUSE_NUMBER = /^\d{1,4}$/;

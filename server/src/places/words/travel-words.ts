@@ -19,6 +19,8 @@ export const FLIGHT_WORDS = keySet(`
   lounge flight flights fly flying layover stopover landing flug vol vuelo volo voo vlucht рейс
 `);
 
+export const FLIGHT_NUMBER = /\b(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]) ?\d{1,4}\b/;
+
 export const FROM_WORDS = keySet('from von ab desde depuis vanaf fra fran departing leaving из');
 export const TO_WORDS = keySet('to nach naar till til vers para hacia a');
 

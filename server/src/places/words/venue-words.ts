@@ -31,14 +31,21 @@ export const VENUE_WORDS = keySet(`
   institute marina beach pier tower palace dome market markt fairgrounds speedway circuit golf camping
   campsite factory plant werk site branch store warehouse depot trip holiday vacation weekend offsite
   conference summit wedding urlaub
+  oval showground showgrounds auditorium concert philharmonie kongresshaus kurhaus velodrome
+  observatory lighthouse waterfront inn motel lodge spa therme
 `);
+
+/** Venues that are written as one word: "Stadtbibliothek". */
+export const ONE_WORD_VENUE =
+  /.{4}(?:bibliothek|bibliotek|museum|museet|klinik|klinikum|krankenhaus|spital|ziekenhuis|sjukhus|sykehus|theater|teater|stadion|zentrum|centrum|hotel|hochschule|konzerthaus|konserthus|halle|hallen)$/;
 
 /** Businesses that are named after faraway towns: "Hotel Bristol", "Café de Paris". */
 export const NAMED_AFTER_OPENINGS = keySet(`
   hotel hostal pension albergo cafe caffe bar pub restaurant restaurante ristorante pizzeria pizza
   trattoria osteria bistro brasserie taverna eiscafe gelateria bakery club cinema kino cine salon villa
   casa haus residence residencia edificio torre project projekt projet proyecto team operation sprint
-  little banco bank_of duke_of prince_of earl_of hms uss ms taste_of air radio fc real vs
+  little banco bank_of duke_of prince_of earl_of hms uss ms taste_of air radio fc real
+  iglesia parroquia igreja chiesa eglise colegio escuela escola ecole lycee lake lago lac mount upstate
 `);
 
 /** The same, with the town first: "Boston Pizza", "York House". */
@@ -48,4 +55,5 @@ export const NAMED_AFTER_ENDINGS = keySet(`
   tandoori curry spice garden nails fitness sports_club drugs consulting group inc ltd llc gmbh corp
   company bank insurance scientific dynamics times press house building bldg wing project team call
   time timezone sync standup elementary middle_school high_school style united
+  church hall service dealership
 `);

@@ -1,10 +1,10 @@
-import { LINKING_WORDS, REGION_WORDS, TOWN_WORDS } from '../words/area-words';
-import { EVERYDAY_WORDS } from '../words/everyday-words';
-import { INDOOR_WORDS, ONLINE_WORDS, ROOM_WORDS } from '../words/indoor-words';
-import { GIVEN_NAMES, PERSON_OPENINGS } from '../words/people-words';
-import { STREET_ENDINGS, STREET_OPENINGS } from '../words/street-words';
-import * as travel from '../words/travel-words';
-import * as venues from '../words/venue-words';
+import { LINKING_WORDS, REGION_WORDS, TOWN_WORDS } from '../../words/area-words';
+import { EVERYDAY_WORDS } from '../../words/everyday-words';
+import { INDOOR_WORDS, ONLINE_WORDS, ROOM_WORDS } from '../../words/indoor-words';
+import { GIVEN_NAMES, PERSON_OPENINGS } from '../../words/people-words';
+import { STREET_ENDINGS, STREET_OPENINGS } from '../../words/street-words';
+import * as travel from '../../words/travel-words';
+import * as venues from '../../words/venue-words';
 
 const WORDS_BY_ROLE = {
   link: LINKING_WORDS,

@@ -1,5 +1,5 @@
-import { fold } from '../text/fold';
-import { wordRuns } from '../text/word-runs';
+import { fold } from '../../text/fold';
+import { wordRuns } from '../../text/word-runs';
 import { type Role, rolesOf } from './roles';
 
 export interface Token {
@@ -10,6 +10,8 @@ export interface Token {
   gap: string;
   /** Its place among all the text's tokens. */
   position: number;
+  /** It has a digit, or is the letters of a postcode. */
+  isNumber: boolean;
   roles: Set<Role>;
 }
 
@@ -23,6 +25,7 @@ const MOST_TOKENS = 80;
 const TOKEN =
   /\p{sc=Han}|[\p{sc=Katakana}ー]+|\p{sc=Hiragana}+|(?:(?![\p{sc=Han}\p{sc=Katakana}\p{sc=Hiragana}ʹ-ʿ])[\p{L}\p{N}]\p{M}*)+/gu;
 const SEGMENT_BREAK = /[,;:\n\r\t()[\]{}|/\\@•·"“”„«»、。،—「」]|\s[-–]|[-–]\s/;
+const DUTCH_POSTCODE = /(?:[,\n\d] ?)\b\d{4} [A-Z]{2} $/;
 /** Korean and Thai join words such as "city" and "station" to the name. */
 const JOINED_WORDS =
   /(?<=[가-힣]{2})(?:특별자치시|특별시|광역시|시청|대학교|공항|[시군역])(?![가-힣])|국제(?=공항)|จังหวัด|อําเภอ|เมือง|สนามบิน|ท่าอากาศยาน|ถนน/g;
@@ -32,7 +35,12 @@ export function has(token: Token | undefined, ...roles: Role[]): boolean {
 }
 
 export function isNumber(token: Token | undefined): boolean {
-  return /\d/.test(token?.word ?? '');
+  return token?.isNumber ?? false;
+}
+
+/** A word that none of our lists knows, and so probably a name. */
+export function isUnknown(token: Token): boolean {
+  return token.roles.size === 0 && !token.isNumber;
 }
 
 export function followsApostrophe(token: Token | undefined): boolean {
@@ -43,7 +51,9 @@ function markRoles(segment: Segment): void {
   const words = segment.map(({ word }) => word);
   for (const { start, end, key } of wordRuns(words, LONGEST_PHRASE)) {
     for (const role of rolesOf(key)) {
-      for (const token of segment.slice(start, end)) token.roles.add(role);
+      for (const token of segment.slice(start, end)) {
+        if (!token.isNumber || /\d/.test(token.word)) token.roles.add(role);
+      }
     }
   }
 }
@@ -60,7 +70,10 @@ export function toSegments(original: string): Segment[] {
     if (position === MOST_TOKENS) return [];
     const gap = text.slice(readTo, index);
     if (position === 0 || SEGMENT_BREAK.test(gap)) segments.push([]);
-    segments.at(-1)?.push({ text: token, word: fold(token), gap, position, roles: new Set() });
+    const isNumber =
+      /\d/.test(token) || DUTCH_POSTCODE.test(text.slice(0, index + token.length + 1));
+    const word = fold(token);
+    segments.at(-1)?.push({ text: token, word, gap, position, isNumber, roles: new Set() });
     position += 1;
     readTo = index + token.length;
   }

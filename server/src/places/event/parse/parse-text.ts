@@ -1,5 +1,5 @@
-import type { IndexReader } from '../store/index-reader';
-import { joinKey } from '../text/fold';
+import type { IndexReader } from '../../store/index-reader';
+import { joinKey } from '../../text/fold';
 import { findQualifiers, isCodeOfTownBefore } from './qualifiers';
 import { findSpans, type Span } from './spans';
 import { type Segment, type Token, toSegments } from './tokens';

@@ -1,6 +1,6 @@
-import type { ParsedText } from './parse-text';
-import type { Span } from './spans';
-import type { Token } from './tokens';
+import type { ParsedText } from '../parse/parse-text';
+import type { Span } from '../parse/spans';
+import type { Token } from '../parse/tokens';
 
 type Formats = [RegExp, string][];
 

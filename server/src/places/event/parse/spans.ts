@@ -1,6 +1,12 @@
-import type { IndexReader } from '../store/index-reader';
-import { type AirportTown, NAME_KIND, type NamedArea, type NamedTown } from '../store/records';
-import { wordRuns } from '../text/word-runs';
+import type { IndexReader } from '../../store/index-reader';
+import {
+  type AirportTown,
+  FAME,
+  NAME_KIND,
+  type NamedArea,
+  type NamedTown,
+} from '../../store/records';
+import { wordRuns } from '../../text/word-runs';
 import { followsApostrophe, has, type Segment, type Token } from './tokens';
 
 /** A run of words that is the name of something, with all that it could mean. */
@@ -19,6 +25,8 @@ export interface Span {
 }
 
 const LONGEST_NAME = 7;
+/** Each meaning is weighed against each other name. Past this, a text is a list and no address. */
+const MOST_COMPARISONS = 25_000;
 
 export function overlaps(a: Span, b: Span): boolean {
   return a.start < b.end && b.start < a.end;
@@ -39,10 +47,15 @@ function byKey<Row extends { key: string }>(rows: Row[]): Map<string, Row[]> {
   return groups;
 }
 
-/** Keys have no spaces, so "Hall E" must be kept from finding Halle. */
+/** Keys have no spaces, so "Hall E" must be kept from finding Halle, and "Line" Lin’e. */
 function isWrittenAs(town: NamedTown, tokens: Token[]): boolean {
   const words = tokens.filter((token) => !followsApostrophe(token)).length;
-  return town.kind !== NAME_KIND.ending && (words <= town.words || !/[a-zа-я]/.test(town.key));
+  if (town.kind === NAME_KIND.ending) return false;
+  if (!/[a-zа-я]/.test(town.key)) return true;
+  return (
+    words <= town.words &&
+    (tokens.length >= town.words || town.key.length > 4 || town.fame >= FAME.worldwide)
+  );
 }
 
 export function findSpans(index: IndexReader, segments: Segment[]): Span[] {
@@ -55,7 +68,7 @@ export function findSpans(index: IndexReader, segments: Segment[]): Span[] {
   const areas = byKey(index.areasNamed(keys));
   const airports = byKey(index.airportsNamed(keys));
 
-  return runs
+  const spans = runs
     .filter(({ run: { key } }) => towns.has(key) || areas.has(key) || airports.has(key))
     .map(({ segment, run: { start, end, key } }) => {
       const tokens = segment.slice(start, end);
@@ -72,4 +85,6 @@ export function findSpans(index: IndexReader, segments: Segment[]): Span[] {
         airports: airports.get(key) ?? [],
       };
     });
+  const meanings = spans.reduce((sum, span) => sum + span.towns.length, 0);
+  return meanings * spans.length > MOST_COMPARISONS ? [] : spans;
 }
