@@ -1,4 +1,4 @@
-const SAVE_DELAY_MS = 100;
+const QUIET_MS = 1_000;
 
 const keyOf = (name: string): string => `skykept.dev.${name}`;
 
@@ -10,13 +10,15 @@ export function loadState<State>(name: string): State | undefined {
 /** Gives a function to call on each change. A burst of changes is saved once, and before a reload. */
 export function stateSaver(name: string, current: () => unknown): () => void {
   let unsaved = false;
+  let timer: number | undefined;
   const save = (): void => {
     if (unsaved) localStorage.setItem(keyOf(name), JSON.stringify(current()));
     unsaved = false;
   };
   window.addEventListener('pagehide', save);
   return () => {
-    if (!unsaved) setTimeout(save, SAVE_DELAY_MS);
+    window.clearTimeout(timer);
+    timer = window.setTimeout(save, QUIET_MS);
     unsaved = true;
   };
 }

@@ -1,5 +1,5 @@
-import { dateAt } from '@skykept/core';
-import type { IsoDate } from '@skykept/core';
+import { DAY_MS, dateAt, utcMidnight } from '@skykept/core';
+import type { DateRange, IsoDate } from '@skykept/core';
 
 import { createOutsideChanges } from './outside-changes';
 import type { OutsideChanges } from './outside-changes';
@@ -26,6 +26,8 @@ export interface CalendarWorld extends OutsideChanges {
   calendars(): WorldCalendar[];
   /** The events of one calendar or of all, earliest first. */
   events(calendarKey?: string): WorldEvent[];
+  /** One calendar's events in the range or within a day of it, at no cost for the others. */
+  eventsNear(calendarKey: string, range: DateRange): WorldEvent[];
   subscribe(listener: () => void): () => void;
   toJSON(): SavedWorld;
 }
@@ -59,6 +61,8 @@ export function createCalendarWorld(saved: SavedWorld = firstWorld()): CalendarW
         .filter((event) => calendarKey === undefined || event.calendar === calendarKey)
         .sort((first, second) => first.startMs - second.startMs)
         .map(readable),
+    eventsNear: (calendarKey, { from, to }) =>
+      store.eventsNear(calendarKey, utcMidnight(from), utcMidnight(to) + DAY_MS).map(readable),
     subscribe: store.subscribe,
     toJSON: store.save,
   };

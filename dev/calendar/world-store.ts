@@ -1,3 +1,5 @@
+import { createEventIndex } from './event-index';
+import type { EventIndex } from './event-index';
 import { notesToHtml } from './notes-to-html';
 import type { Account, PhoneData, SavedWorld, StoredCalendar, StoredEvent } from './world-data';
 
@@ -6,6 +8,7 @@ export interface WorldStore {
   accounts: Map<string, Account>;
   calendars: Map<string, StoredCalendar>;
   events: Map<string, StoredEvent>;
+  eventsNear: EventIndex['near'];
   phones: PhoneData[];
   newKey(kind: string): string;
   accountOf(calendarKey: string): Account | undefined;
@@ -33,13 +36,20 @@ export function createWorldStore(saved: SavedWorld): WorldStore {
   const accounts = byKey(saved.accounts);
   const calendars = byKey(saved.calendars);
   const events = byKey(saved.events);
+  const index = createEventIndex(saved.events);
   const listeners = new Set<() => void>();
   let { lastKey } = saved;
+
+  function forget(eventKey: string): void {
+    index.replace(events.get(eventKey), undefined);
+    events.delete(eventKey);
+  }
 
   const store: WorldStore = {
     accounts,
     calendars,
     events,
+    eventsNear: index.near,
     phones: saved.phones,
     newKey: (kind) => `${kind}-${++lastKey}`,
     accountOf: (calendarKey) => accounts.get(calendars.get(calendarKey)?.account ?? ''),
@@ -50,7 +60,7 @@ export function createWorldStore(saved: SavedWorld): WorldStore {
     },
     dropCalendar: (key) => {
       calendars.delete(key);
-      for (const event of events.values()) if (event.calendar === key) events.delete(event.key);
+      for (const event of events.values()) if (event.calendar === key) forget(event.key);
       store.changed();
     },
     putEvent: (given) => {
@@ -58,12 +68,13 @@ export function createWorldStore(saved: SavedWorld): WorldStore {
       const isNewText = notes !== null && notes !== events.get(given.key)?.notes;
       const asHtml = isNewText && store.accountOf(given.calendar)?.htmlNotes;
       const event = asHtml ? { ...given, notes: notesToHtml(notes) } : given;
+      index.replace(events.get(event.key), event);
       events.set(event.key, event);
       store.changed();
       return event;
     },
     dropEvent: (key) => {
-      events.delete(key);
+      forget(key);
       store.changed();
     },
     changed: () => listeners.forEach((listener) => listener()),

@@ -23,10 +23,8 @@ export function listEvents(device: Device, query: EventQuery): NativeEvent[] {
   const listed = query.calendarKeys.filter((key) => ios || !data.hidden.includes(key ?? ''));
 
   const sightings: Sighting[] = [];
-  for (const event of store.events.values()) {
+  for (const event of listed.flatMap((key = '') => store.eventsNear(key, from, to))) {
     const count = event.occurrences ?? 1;
-    const isNear = event.startMs - DAY_MS <= to && event.endMs + count * DAY_MS >= from;
-    if (!isNear || !listed.includes(event.calendar)) continue;
     for (let occurrence = 0; occurrence < count; occurrence += 1) {
       const span = toReportedSpan(device, occurrenceSpan(event, occurrence));
       const { startMs, endMs } = span;

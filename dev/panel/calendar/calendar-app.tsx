@@ -11,7 +11,7 @@ import { CalendarChips } from './calendar-chips';
 import { draftOf, newDraft } from './event-draft';
 import type { EventDraft } from './event-draft';
 import { EventEditor } from './event-editor';
-import { MonthGrid } from './month-grid';
+import { MonthGrid, wholeWeeks } from './month-grid';
 
 const monthName = new Intl.DateTimeFormat('en', {
   month: 'long',
@@ -31,7 +31,9 @@ export function CalendarApp(): ReactNode {
   const calendars = world.calendars().filter(({ key }) => phone.calendarKeys().includes(key));
   const events = calendars
     .filter(({ key }) => !phone.isHidden(key))
-    .flatMap(({ key, color }) => world.events(key).map((event) => ({ ...draftOf(event), color })));
+    .flatMap(({ key, color }) =>
+      world.eventsNear(key, wholeWeeks(month)).map((event) => ({ ...draftOf(event), color })),
+    );
   const add = (date: IsoDate): void => open(calendars[0] ? newDraft(calendars[0].key, date) : null);
 
   return (

@@ -18,11 +18,11 @@ function daysSinceMonday(date: IsoDate): number {
   return (new Date(utcMidnight(date)).getUTCDay() + 6) % 7;
 }
 
-export function MonthGrid({ month, today, events, onOpen, onAdd }: MonthGridProps): ReactNode {
-  const from = addDays(month.from, -daysSinceMonday(month.from));
-  const to = addDays(month.to, 6 - daysSinceMonday(month.to));
-  const shown = events.filter(({ firstDay, lastDay }) => firstDay <= to && lastDay >= from);
+export function wholeWeeks({ from, to }: DateRange): DateRange {
+  return { from: addDays(from, -daysSinceMonday(from)), to: addDays(to, 6 - daysSinceMonday(to)) };
+}
 
+export function MonthGrid({ month, today, events, onOpen, onAdd }: MonthGridProps): ReactNode {
   return (
     <div className="month">
       {WEEKDAYS.map((weekday) => (
@@ -30,7 +30,7 @@ export function MonthGrid({ month, today, events, onOpen, onAdd }: MonthGridProp
           {weekday}
         </div>
       ))}
-      {datesIn({ from, to }).map((date) => (
+      {datesIn(wholeWeeks(month)).map((date) => (
         <div key={date} className={isWithin(date, month) ? 'day' : 'day outside'} data-date={date}>
           <button
             className="number"
@@ -41,7 +41,7 @@ export function MonthGrid({ month, today, events, onOpen, onAdd }: MonthGridProp
           >
             {Number(date.slice(8))}
           </button>
-          {shown
+          {events
             .filter(({ firstDay, lastDay }) => isWithin(date, { from: firstDay, to: lastDay }))
             .map((event) => (
               <button
