@@ -12,6 +12,7 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/test/app/support/environment.js',
   testMatch: ['<rootDir>/**/*.test.tsx'],
 });
 

@@ -14,12 +14,13 @@ import { styles } from './app-header.styles';
 import { AppMenu } from './app-menu';
 
 interface Props {
+  refreshing: boolean;
   onJump(): void;
   onAuthorize(): void;
   onRefresh(): void;
 }
 
-export function AppHeader({ onJump, onAuthorize, onRefresh }: Props): ReactElement {
+export function AppHeader({ refreshing, onJump, onAuthorize, onRefresh }: Props): ReactElement {
   const home = useStore('settings', (state) => state.defaultLocation?.name);
   const needsAccess = useStore('calendar', ({ access }) => access !== null && access !== 'granted');
   const [menuOpen, setMenuOpen] = useState(false);
@@ -34,9 +35,9 @@ export function AppHeader({ onJump, onAuthorize, onRefresh }: Props): ReactEleme
           {text.common.appName}
         </AppText>
         <View style={styles.place}>
-          <Icon name="pin" size={14} tone="textSecondary" />
+          <Icon name={refreshing ? 'refresh' : 'pin'} size={14} tone="textSecondary" />
           <Hint numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.placeName}>
-            {home}
+            {refreshing ? text.dayList.refreshing : home}
           </Hint>
         </View>
       </View>

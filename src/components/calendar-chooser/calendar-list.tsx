@@ -36,7 +36,7 @@ export function CalendarList({ busyWith, onPick, onCreate }: Props): ReactElemen
   function drawAccounts(calendars: CalendarInfo[]): ReactElement[] {
     const accounts = new Map(calendars.map((one) => [one.accountKey, one.accountName]));
     return [...accounts].map(([key, name]) => (
-      <Section key={key} label={name}>
+      <Section key={key} keepCase label={name}>
         <RowGroup role="radiogroup" aria-label={name}>
           {calendars
             .filter((calendar) => calendar.accountKey === key)

@@ -8,12 +8,12 @@ import { AppText } from '@/components/app-text/app-text';
 import { Emoji } from '@/components/app-text/emoji';
 import { Badge } from '@/components/badge/badge';
 import { Card } from '@/components/card/card';
-import { Touchable } from '@/components/touchable/touchable';
 import { useStore } from '@/hooks/use-app';
 import { useAwayPlace } from '@/hooks/use-away-place';
 import { useNoWeather } from '@/hooks/use-no-weather';
 import { dayOfMonth, shortWeekday } from '@/localization';
 
+import { DayButton } from './day-button';
 import { DayMarks } from './day-marks';
 import { styles } from './day-row.styles';
 import { spokenDay } from './spoken-day';
@@ -31,10 +31,10 @@ export const DayRow = memo(function DayRow({ record, onOpen }: Props): ReactElem
   const { date, weather } = record;
 
   return (
-    <Touchable
-      testID={`day-${date}`}
-      aria-label={spokenDay(record, { place, noWeather, preferences })}
-      onPress={() => onOpen(date)}
+    <DayButton
+      date={date}
+      spoken={spokenDay(record, { place, noWeather, preferences })}
+      onOpen={onOpen}
     >
       <Card variant="row" style={styles.row}>
         <View style={styles.date}>
@@ -64,6 +64,6 @@ export const DayRow = memo(function DayRow({ record, onOpen }: Props): ReactElem
           ) : null}
         </View>
       </Card>
-    </Touchable>
+    </DayButton>
   );
 });

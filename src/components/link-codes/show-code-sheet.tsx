@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/app-text/app-text';
 import { Hint } from '@/components/app-text/hint';
 import { Button } from '@/components/button/button';
+import { notify } from '@/components/notices/notify';
 import { Section } from '@/components/section/section';
 import { Sheet } from '@/components/sheet/sheet';
 import { WhenLoaded } from '@/components/when-loaded/when-loaded';
@@ -12,12 +13,17 @@ import { useLoaded } from '@/hooks/use-loaded';
 import { clockTime, text } from '@/localization';
 
 import { styles } from './link-codes.styles';
+import { useJoinWatch } from './use-join-watch';
 
 const words = text.devices;
 
 export function ShowCodeSheet({ onClose }: { onClose(): void }): ReactElement {
   const { devices } = useLogbook();
   const loaded = useLoaded(useCallback(() => devices.createLinkCode(), [devices]));
+  useJoinWatch(() => {
+    notify.done(words.linkDone);
+    onClose();
+  });
 
   return (
     <Sheet
@@ -30,7 +36,7 @@ export function ShowCodeSheet({ onClose }: { onClose(): void }): ReactElement {
           <Section>
             <AppText>{words.codeDetail}</AppText>
             <AppText centered selectable testID="link-code" variant="headline" style={styles.code}>
-              {code}
+              {code.replace(/\w{4}\B/g, '$& ')}
             </AppText>
             <Hint>{words.codeExpiry(clockTime(expiresAt))}</Hint>
             <Button kind="quiet" icon="refresh" label={words.newCode} onPress={loaded.reload} />

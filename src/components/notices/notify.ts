@@ -1,12 +1,16 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-function show(type: 'success' | 'error', sentence: string, visibilityTime: number): void {
+const NOTICE_MS = 2_000;
+const READING_MS_PER_LETTER = 50;
+
+function show(type: 'success' | 'error', sentence: string): void {
+  const visibilityTime = NOTICE_MS + sentence.length * READING_MS_PER_LETTER;
   Toast.show({ type, text1: sentence, visibilityTime });
   AccessibilityInfo.announceForAccessibility(sentence);
 }
 
 export const notify = {
-  done: (sentence: string): void => show('success', sentence, 2_500),
-  problem: (sentence: string): void => show('error', sentence, 6_000),
+  done: (sentence: string): void => show('success', sentence),
+  problem: (sentence: string): void => show('error', sentence),
 };

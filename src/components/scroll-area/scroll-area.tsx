@@ -3,12 +3,19 @@ import { ScrollView } from 'react-native';
 
 import { styles } from './scroll-area.styles';
 
+interface Props {
+  /** Holds what is in view still while content above it grows, as a browser does by itself. */
+  steady?: boolean;
+  children: ReactNode;
+}
+
 /** The body of a sheet or a step. A tap reaches its buttons while the keyboard is open. */
-export function ScrollArea({ children }: { children: ReactNode }): ReactElement {
+export function ScrollArea({ steady, children }: Props): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
+      maintainVisibleContentPosition={steady ? { minIndexForVisible: 0 } : undefined}
       contentContainerStyle={styles.content}
     >
       {children}

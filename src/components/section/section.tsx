@@ -7,14 +7,16 @@ import { styles } from './section.styles';
 
 interface Props {
   label?: string;
+  /** For a name such as iCloud, which capitals would spoil. */
+  keepCase?: boolean;
   children: ReactNode;
 }
 
-export function Section({ label, children }: Props): ReactElement {
+export function Section({ label, keepCase, children }: Props): ReactElement {
   return (
     <View style={styles.section}>
       {label ? (
-        <AppText role="heading" variant="label" tone="textSecondary">
+        <AppText role="heading" variant={keepCase ? 'detail' : 'label'} tone="textSecondary">
           {label}
         </AppText>
       ) : null}

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,8 +13,9 @@ import { text } from '@/localization';
 import { space } from '@/styles';
 
 import { styles } from './sheet.styles';
+import { useDragDown } from './use-drag-down';
 
-interface Props {
+interface Props extends ComponentProps<typeof ScrollArea> {
   title: string;
   subtitle?: string;
   onClose(): void;
@@ -21,13 +23,20 @@ interface Props {
   tall?: boolean;
   /** Stays in view, above the keyboard. */
   footer?: ReactNode;
-  children: ReactNode;
 }
 
-export function Sheet({ title, subtitle, onClose, tall, footer, children }: Props): ReactElement {
+export function Sheet({ title, subtitle, onClose, tall, footer, ...body }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const entrance = useMotion('enter');
-  const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [160, 0] });
+  const drag = useDragDown(onClose);
+  const translateY = useMemo(
+    () =>
+      Animated.add(
+        entrance.interpolate({ inputRange: [0, 1], outputRange: [160, 0] }),
+        drag.distance,
+      ),
+    [entrance, drag.distance],
+  );
 
   return (
     <View style={styles.screen}>
@@ -47,7 +56,8 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Prop
             { opacity: entrance, paddingBottom: insets.bottom, transform: [{ translateY }] },
           ]}
         >
-          <View style={styles.header}>
+          <View style={styles.header} {...drag.handlers}>
+            <View style={styles.grabber} />
             <View style={styles.titles}>
               <AppText role="heading" variant="title" numberOfLines={2}>
                 {title}
@@ -56,7 +66,7 @@ export function Sheet({ title, subtitle, onClose, tall, footer, children }: Prop
             </View>
             <IconButton icon="close" label={text.common.close} onPress={onClose} />
           </View>
-          <ScrollArea>{children}</ScrollArea>
+          <ScrollArea {...body} />
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -24,7 +24,6 @@ export function AddTodayCard(): ReactElement {
 
   return (
     <Touchable
-      aria-label={title}
       disabled={!online}
       onPress={() => run(() => days.add({ from: today, to: today }))}
       style={styles.vacant}

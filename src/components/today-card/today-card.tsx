@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text/app-text';
 import { Badge } from '@/components/badge/badge';
 import { Card } from '@/components/card/card';
+import { DayButton } from '@/components/day-row/day-button';
 import { spokenDay } from '@/components/day-row/spoken-day';
 import { WeatherAbsence } from '@/components/day-row/weather-absence';
 import { Icon } from '@/components/icon/icon';
 import { PartPills } from '@/components/part-pills/part-pills';
-import { Touchable } from '@/components/touchable/touchable';
 import { useStore } from '@/hooks/use-app';
 import { useAwayPlace } from '@/hooks/use-away-place';
 import { useNoWeather } from '@/hooks/use-no-weather';
@@ -39,10 +39,10 @@ export const TodayCard = memo(function TodayCard({
   return (
     <View style={styles.today}>
       <Card variant="hero">
-        <Touchable
-          testID={`day-${date}`}
-          aria-label={`${text.common.today}, ${spokenDay(record, { place, noWeather, preferences })}`}
-          onPress={() => onOpen(date)}
+        <DayButton
+          date={date}
+          spoken={`${text.common.today}, ${spokenDay(record, { place, noWeather, preferences })}`}
+          onOpen={onOpen}
           style={styles.face}
         >
           <View style={styles.ends}>
@@ -67,7 +67,7 @@ export const TodayCard = memo(function TodayCard({
               </AppText>
             ) : null}
           </View>
-        </Touchable>
+        </DayButton>
         {away ? <BackHomeButton onPress={onBackHome} /> : null}
       </Card>
       {weather && <PartPills segments={weather.segments} />}

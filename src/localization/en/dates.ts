@@ -7,8 +7,8 @@ const months = new Intl.DateTimeFormat('en', { month: 'long', timeZone: 'UTC' })
 
 export const weekdayName = (date: IsoDate): string => weekdays.format(utcMidnight(date));
 export const shortWeekday = (date: IsoDate): string => weekdayName(date).slice(0, 3);
-const monthName = (date: IsoDate): string => months.format(utcMidnight(date));
-export const shortMonth = (date: IsoDate): string => monthName(date).slice(0, 3);
+export const monthName = (date: IsoDate): string => months.format(utcMidnight(date));
+const shortMonth = (date: IsoDate): string => monthName(date).slice(0, 3);
 export const dayOfMonth = (date: IsoDate): number => Number(date.slice(8));
 export const yearOf = (date: IsoDate): string => date.slice(0, 4);
 

@@ -7,6 +7,7 @@ import { dateSpan, longDate } from './dates';
 export const dayList = {
   menu: 'Menu',
   refresh: 'Refresh',
+  refreshing: 'Refreshing…',
   offline: 'Offline — showing saved days',
   backendDown: 'Skykept cannot reach its weather service.',
   remainingTitle: (days: number): string => `${count(days, 'day')} still to fill`,

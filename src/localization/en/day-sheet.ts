@@ -11,7 +11,7 @@ export const daySheet = {
   weather: 'Weather',
   sources: { forecast: 'Forecast', custom: 'Custom' },
   sourceDetails: {
-    forecast: 'From the weather service, kept up to date until the day is over.',
+    forecast: 'Kept up to date until the day is over.',
     custom: 'Your own values. A refresh never changes them.',
   },
   emojis: `Emoji, up to ${LIMITS.maxEmojis}, in the order of the day`,
@@ -48,7 +48,7 @@ export const daySheet = {
   save: 'Save',
   saved: 'Day saved',
   savedTrip: (span: string): string => `Saved ${span}`,
-  invalid: 'Not saved. Check the marked fields.',
+  invalid: (error: string): string => `Not saved. ${error}`,
   unfetched: (reason: string): string =>
     `${reason} The day keeps its place and weather; any other change is saved.`,
   delete: 'Delete',

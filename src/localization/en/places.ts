@@ -23,6 +23,8 @@ export const places = {
     `${dateSpan(range)} · ${count(daysBetween(range.from, range.to) + 1, 'day')}`,
   backIn: (name: string): string => `Back in ${name}?`,
   backHint: 'Since when? Earlier days that you or a calendar event placed stay where they are.',
+  backTodayOnly: (name: string): string =>
+    `Today moves to ${name}, and new days follow on from it. Earlier days keep their places.`,
   backSince: (date: IsoDate, today: IsoDate): string =>
     `Back since ${date === today ? 'today' : shortDate(date)}`,
   moved: (days: number, name: string): string => `${count(days, 'day')} moved to ${name}`,

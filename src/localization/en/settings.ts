@@ -28,7 +28,8 @@ export const settings = {
   includePrecipDetail: 'Chance and amount, on wet days',
   includeWind: 'Include wind',
   includeWindDetail: 'The strongest gust, on breezy days',
-  rewriteDetail: 'Events take up new units and details at the next save or refresh.',
+  rewriteDetail:
+    'Recent events follow these settings at once. Older ones do when you load their days.',
   help: 'Help',
   support: 'Support',
   supportDetail: 'Write to us',

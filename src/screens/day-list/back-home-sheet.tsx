@@ -33,15 +33,21 @@ export function BackHomeSheet({ onClose }: { onClose(): void }): ReactElement {
 
   return (
     <Sheet title={text.places.backIn(home)} onClose={onClose} footer={footer}>
-      <Hint>{text.places.backHint}</Hint>
       <WhenLoaded loaded={tripStart}>
-        {(start) => (
-          <DatePicker
-            selected={{ from: since, to: today }}
-            allowed={{ from: start ?? today, to: today }}
-            onPick={setSince}
-          />
-        )}
+        {(start) =>
+          start !== null && start < today ? (
+            <>
+              <Hint>{text.places.backHint}</Hint>
+              <DatePicker
+                selected={{ from: since, to: today }}
+                allowed={{ from: start, to: today }}
+                onPick={setSince}
+              />
+            </>
+          ) : (
+            <Hint>{text.places.backTodayOnly(home)}</Hint>
+          )
+        }
       </WhenLoaded>
     </Sheet>
   );

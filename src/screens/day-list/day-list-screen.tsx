@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppHeader } from '@/components/app-header/app-header';
@@ -45,7 +46,12 @@ export function DayListScreen(): ReactElement {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <AppHeader onJump={askForMonth} onAuthorize={authorize} onRefresh={refresh} />
+      <AppHeader
+        refreshing={refreshing.busy}
+        onJump={askForMonth}
+        onAuthorize={authorize}
+        onRefresh={refresh}
+      />
       <OfflineBanner onRetry={refresh} />
       <DayList
         // A jump starts a new list, at its top.
@@ -58,13 +64,14 @@ export function DayListScreen(): ReactElement {
       />
       <WorkProgress style={styles.dock} />
       {hasLater && (
-        <Button
-          kind="quiet"
-          icon="up"
-          label={text.dayList.backToToday}
-          onPress={() => jump(() => logbook.list.showToday())}
-          style={styles.toToday}
-        />
+        <View style={styles.toToday}>
+          <Button
+            kind="quiet"
+            icon="up"
+            label={text.dayList.backToToday}
+            onPress={() => jump(() => logbook.list.showToday())}
+          />
+        </View>
       )}
       {settingsOffer}
       {sheet === 'calendar' && <CalendarSheet onClose={closeSheet} />}

@@ -9,8 +9,8 @@ export const styles = StyleSheet.create({
   item: { paddingBottom: 10, paddingHorizontal: GUTTER },
   end: { gap: space.md, paddingBottom: space.sm, paddingHorizontal: GUTTER, paddingTop: space.md },
   dock: { ...ruled, paddingHorizontal: GUTTER, paddingVertical: space.md },
-  toToday: { ...ruled, borderRadius: 0 },
-  months: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  month: { borderRadius: radius.control, flexBasis: '21%', flexGrow: 1, justifyContent: 'center' },
+  toToday: ruled,
+  months: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  month: { borderRadius: radius.control, flexBasis: '30%', flexGrow: 1, justifyContent: 'center' },
   recordedMonth: { backgroundColor: colors.divider },
 });

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/touchable/touchable';
 import { WhenLoaded } from '@/components/when-loaded/when-loaded';
 import { useLogbook } from '@/hooks/use-app';
 import { useLoaded } from '@/hooks/use-loaded';
-import { monthAndYear, shortMonth, text, yearOf } from '@/localization';
+import { monthAndYear, monthName, text, yearOf } from '@/localization';
 
 import { styles } from './day-list.styles';
 
@@ -36,8 +36,8 @@ export function MonthSheet({ onPick, onClose }: Props): ReactElement {
         onPress={() => onPick(date)}
         style={[styles.month, recorded && styles.recordedMonth]}
       >
-        <AppText centered variant="strong" maxFontSizeMultiplier={1.5}>
-          {shortMonth(date)}
+        <AppText centered adjustsFontSizeToFit variant="detail" numberOfLines={1}>
+          {monthName(date)}
         </AppText>
       </Touchable>
     );

@@ -28,6 +28,7 @@ export function DaySheet(props: EditorProps): ReactElement {
   return (
     <Sheet
       tall
+      steady
       {...dayHeading(day.date, today)}
       onClose={route.close}
       footer={<DayActions day={day} editor={editor} />}

@@ -1,5 +1,6 @@
 import { Failure } from '@skykept/core';
 import type { DayRecord, Units } from '@skykept/core';
+import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -50,7 +51,11 @@ export function useDayEditor({ day, editing, setEditing, onStored }: EditorProps
   const settings = useStore('settings', (state) => state.settings);
   const [refusal, setRefusal] = useState<{ count: number; field: string } | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
-  const { run, busy } = useAction(setProblem);
+  const navigation = useNavigation();
+  // The sheet can be closed while a save goes on.
+  const report = (sentence: string): void =>
+    navigation.isFocused() ? setProblem(sentence) : notify.problem(sentence);
+  const { run, busy } = useAction(report);
 
   const { opened, units, draft } = editing ?? {
     opened: day,
@@ -58,7 +63,7 @@ export function useDayEditor({ day, editing, setEditing, onStored }: EditorProps
     draft: draftOf(day, settings),
   };
   const reading = readDraft(draft, opened, units);
-  const route = useSheetRoute(reading.changed);
+  const route = useSheetRoute(reading.changed && !busy);
 
   function attempt(work: () => Promise<void>): void {
     Keyboard.dismiss();
@@ -80,7 +85,8 @@ export function useDayEditor({ day, editing, setEditing, onStored }: EditorProps
     const { record, unfetched } = await days.save(opened, reading.edit);
     if (unfetched) {
       setEditing({ opened: record, units, draft: draftOf(record, units) });
-      return setProblem(words.unfetched(unfetched));
+      onStored();
+      return report(words.unfetched(unfetched));
     }
     await applyTrip(record);
     notify.done(draft.trip ? words.savedTrip(dateSpan(draft.trip)) : words.saved);
@@ -88,10 +94,11 @@ export function useDayEditor({ day, editing, setEditing, onStored }: EditorProps
   }
 
   function save(): void {
-    const [field] = Object.keys(reading.errors);
-    if (!field) return attempt(store);
+    const [first] = Object.entries(reading.errors);
+    if (!first) return attempt(store);
+    const [field, error] = first;
     setRefusal({ count: (refusal?.count ?? 0) + 1, field });
-    notify.problem(words.invalid);
+    notify.problem(words.invalid(error));
   }
 
   return {
@@ -111,7 +118,7 @@ export function useDayEditor({ day, editing, setEditing, onStored }: EditorProps
     fetchAgain: () =>
       attempt(async () => {
         const { unfetched } = await days.save(day, { values: 'forecast' });
-        if (unfetched) setProblem(unfetched);
+        if (unfetched) report(unfetched);
         else onStored();
       }),
     remove: () =>

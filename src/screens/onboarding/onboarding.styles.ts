@@ -17,7 +17,8 @@ export const styles = StyleSheet.create({
   currentDot: { backgroundColor: colors.text, width: 24 },
   titles: { gap: space.sm },
   footer: { paddingBottom: space.lg, paddingHorizontal: GUTTER, paddingTop: space.sm },
-  picture: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', minHeight: 170 },
+  picture: { alignItems: 'center', flexGrow: 1, justifyContent: 'center', minHeight: 110 },
+  fan: { alignItems: 'center', justifyContent: 'center', position: 'absolute' },
   leaf: {
     alignItems: 'center',
     boxShadow: `0 10px 28px ${colors.backdrop}`,
@@ -34,9 +35,9 @@ export const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   leftLeaf: {
-    transform: [{ translateX: -98 }, { translateY: 14 }, { rotate: '-9deg' }, { scale: 0.8 }],
+    transform: [{ translateX: -102 }, { translateY: 14 }, { rotate: '-9deg' }, { scale: 0.8 }],
   },
   rightLeaf: {
-    transform: [{ translateX: 98 }, { translateY: 14 }, { rotate: '9deg' }, { scale: 0.8 }],
+    transform: [{ translateX: 102 }, { translateY: 14 }, { rotate: '9deg' }, { scale: 0.8 }],
   },
 });

@@ -27,12 +27,6 @@ export function DevicesSection(): ReactElement {
   const syncNow = (): void => void syncing.run(() => devices.syncNow());
   const closeSheet = (): void => setSheet(null);
 
-  function closeCode(): void {
-    closeSheet();
-    // The other device may have joined by now.
-    syncNow();
-  }
-
   return (
     <Section label={words.title}>
       <RowGroup>
@@ -58,7 +52,7 @@ export function DevicesSection(): ReactElement {
       {sync.refused > 0 && <Banner detail={words.refused(sync.refused)} />}
       {sheet === 'show' && (
         <Overlay>
-          <ShowCodeSheet onClose={closeCode} />
+          <ShowCodeSheet onClose={closeSheet} />
         </Overlay>
       )}
       {sheet === 'enter' && (
