@@ -68,6 +68,20 @@ describe.each(['ios', 'android'])('on %s', (profile) => {
     expect(phone.versions()).toEqual(first.versions());
   });
 
+  test('words typed after a title’s place outlive reading back and linking', async () => {
+    await first.edit(day(0), { showLocation: true });
+    for (const [event] of [scene.eventsFor(day(-1)), scene.eventsFor(day(0))]) {
+      scene.world.editEvent(event.key, { title: `${event.title} birthday` });
+    }
+    const phone = await scene.onboard({ profile });
+    await scene.link(first, phone);
+    expect((await phone.day(day(0))).userNote).toBe('Dentist\nbirthday');
+    expect(await phone.day(day(-1))).toMatchObject({
+      placeName: 'Oslo',
+      userNote: 'Skis\n\nand soup\nbirthday',
+    });
+  });
+
   test('events from more than four years back are read, across a long pause', async () => {
     const dates = [day(-1500), day(-3600)];
     for (const date of dates) {

@@ -1,6 +1,6 @@
 import { LIMITS } from '../model/limits';
 
-const UNTIL_BREAK = String.raw`[^\s,;<>()]`;
+const UNTIL_BREAK = String.raw`[^\s,;<>()@]`;
 const LINK_WITH_SCHEME =
   /\b(?:[a-z][a-z\d+.-]*:\/\/|(?:mailto|tel|sip|callto|facetime|skype):|www\.)\S+/gi;
 const EMAIL_ADDRESS = new RegExp(String.raw`${UNTIL_BREAK}+@${UNTIL_BREAK}+\.${UNTIL_BREAK}+`, 'g');

@@ -128,7 +128,11 @@ export function planEvent(
       facts.foundUnit,
     );
     row = { ...withNewWeather(row, day), event: 'due' };
-    link = { ...link, ours: eventTextOf(day, facts.preferences), known: linesOf(events[0]) };
+    link = {
+      ...link,
+      ours: eventTextOf(day, facts.preferences),
+      known: day.readBack ? linesOf(events[0]) : [],
+    };
   }
   if (!row) return null;
 

@@ -1,9 +1,9 @@
-import { EPOCH, blankDay, foreignLines, readEventText } from '@skykept/core';
+import { EPOCH, blankDay, readEventText } from '@skykept/core';
 import type { Day, IsoDate, TempUnit } from '@skykept/core';
 
 import type { MarkedEvent } from '@/services/calendar/calendar-service';
 
-/** A finished day is what its event shows. Today, or a title typed over, keeps only its words. */
+/** A finished day is what its event shows. Today, or a title typed over, keeps its note. */
 export function readBackDay(
   event: MarkedEvent,
   placeholder: Day | undefined,
@@ -25,9 +25,5 @@ export function readBackDay(
       userNote: note,
     };
   }
-  const typed = foreignLines(event, {
-    lines: [note],
-    placeNames: placeName === null ? [] : [placeName],
-  });
-  return { ...(placeholder ?? blank), userNote: [...typed, note].join('\n').trim() };
+  return { ...(placeholder ?? blank), userNote: note };
 }

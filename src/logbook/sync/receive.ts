@@ -11,6 +11,7 @@ import {
 import type {
   DayVersion,
   DeletedDay,
+  IsoDate,
   SavedLocation,
   Settings,
   Versioned,
@@ -25,6 +26,10 @@ import { locationTable } from '@/services/database/location-table';
 import { changedRows } from '../commit';
 import type { Context } from '../context';
 import { readSettings, storeSettings } from '../settings';
+
+function isReadBack(version: DayVersion | undefined): boolean {
+  return isLive(version) && version.readBack;
+}
 
 function mergedVersion(row: DayRow | undefined, theirs: DayVersion): DayVersion {
   if (!row || isPlaceholder(row.version)) return theirs;
@@ -50,11 +55,13 @@ export async function receiveDays(
       serverVersion: day.version,
     });
   }
-  return changedRows(sql, [...arrived.keys()], (row, date) => {
+  const noLongerReadBack: IsoDate[] = [];
+  const rows = await changedRows(sql, [...arrived.keys()], (row, date) => {
     const arrival = arrived.get(date);
     if (!arrival || arrival.serverVersion === row?.serverVersion) return row;
     const { theirs, serverVersion } = arrival;
     const version = mergedVersion(row, theirs);
+    if (isReadBack(row?.version) && !isReadBack(version)) noLongerReadBack.push(date);
     return {
       ...(row && sameContent(version, row.version) ? row : withNewWeather(row, version)),
       queue: sameContent(version, theirs) ? 'sent' : 'waiting',
@@ -62,6 +69,9 @@ export async function receiveDays(
       noteHistory: { synced: isLive(theirs) ? theirs.userNote : '', replaced: [] },
     };
   });
+  // What was taken for a description or a place's name may have been typed, and is in no record now.
+  await eventLinkTable.forgetText(sql, noLongerReadBack);
+  return rows;
 }
 
 export async function receiveLocations(

@@ -49,6 +49,15 @@ export const eventLinkTable = {
     );
   },
 
+  async forgetText(sql: Sql, dates: IsoDate[]): Promise<void> {
+    if (dates.length === 0) return;
+    await sql.run(
+      `UPDATE event_links SET body = json_set(body, '$.ours', NULL, '$.known', json_array())
+       WHERE date IN (SELECT value FROM json_each(?))`,
+      JSON.stringify(dates),
+    );
+  },
+
   async clear(sql: Sql, slot: number): Promise<void> {
     await sql.run('DELETE FROM event_links WHERE slot = ?', slot);
   },
