@@ -17,7 +17,7 @@ export const SHOWN_NAMES = tableOf(`
 export const AREA_NAMES = tableOf(`
   US=USA,United_States_of_America,America,EEUU GB=UK,Great_Britain,Britain NL=Holland,The_Netherlands
   CZ=Czech_Republic,Česká_republika TR=Turkey AE=UAE KR=Korea,Republic_of_Korea,한국 CI=Ivory_Coast
-  RU=Russian_Federation CN=PRC,People's_Republic_of_China,Mainland_China IE=Republic_of_Ireland
+  RU=Russian_Federation CN=PRC,PR_China,People's_Republic_of_China,Mainland_China IE=Republic_of_Ireland
   MM=Burma SZ=Swaziland MK=Macedonia CD=DRC,Congo,Democratic_Republic_of_the_Congo
   CG=Congo BA=Bosnia TL=East_Timor NZ=Aotearoa BS=The_Bahamas GM=The_Gambia MO=Macao VA=Vatican
   GB:England=Angleterre,Inglaterra,Inghilterra,Engeland GB:Wales=Cymru
@@ -37,7 +37,7 @@ export const AREA_CODES = tableOf(`
   MX:Aguascalientes=Ags MX:Baja_California=BC MX:Campeche=Camp MX:Chiapas=Chis MX:Chihuahua=Chih
   MX:Coahuila=Coah MX:Durango=Dgo MX:Guanajuato=Gto MX:Hidalgo=Hgo MX:Michoacán=Mich
   MX:Nuevo_León=NL MX:Querétaro=Qro MX:Quintana_Roo=QR,QRoo MX:Tamaulipas=Tamps MX:Tlaxcala=Tlax
-  MX:Mexico_City=CDMX,DF DE:North_Rhine-Westphalia=NRW
+  MX:Mexico_City=CDMX,DF DE:North_Rhine-Westphalia=NRW ZA=SA,RSA
 `);
 
 /** Islands, old counties and holiday regions, each under the area that holds it. */

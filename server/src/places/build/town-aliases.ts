@@ -11,7 +11,7 @@ export const ENGLISH_NAMES = tableOf(`
   ES:Sevilla=Seville ES:Donostia_/_San_Sebastián=San_Sebastián ES:Gasteiz_/_Vitoria=Vitoria-Gasteiz
   FM:Palikir_-_National_Government_Center=Palikir FR:Dunkerque=Dunkirk
   GR:Irákleion=Heraklion GR:Pátra=Patras GR:Ródos=Rhodes GR:Lárisa=Larissa GR:Kórinthos=Corinth
-  GR:Spárti=Sparta IL:Rishon_LeTsiyyon=Rishon_LeZion IL:Petaẖ_Tiqva=Petah_Tikva
+  IL:Rishon_LeTsiyyon=Rishon_LeZion IL:Petaẖ_Tiqva=Petah_Tikva
   IN:Cochin=Kochi IN:Hāora=Howrah IN:Dehra_Dūn=Dehradun IN:Tanjore=Thanjavur
   IQ:Basrah=Basra IQ:As_Sulaymānīyah=Sulaymaniyah IR:Orūmīyeh=Urmia
   IT:Padova=Padua IT:Mantova=Mantua MA:Fès=Fez MN:Ulan_Bator=Ulaanbaatar MV:Male=Malé
@@ -33,14 +33,14 @@ export const OTHER_MAIN_NAMES = tableOf(`
   IT:Rome=Roma IT:Milan=Milano IT:Genoa=Genova PT:Lisbon=Lisboa ES:Palma=Palma_de_Mallorca
   GB:Newcastle_upon_Tyne=Newcastle
   AR:Buenos_Aires=CABA,Capital_Federal,Cdad._Autónoma_de_Buenos_Aires
-  JO:Amman=عمان
+  JO:Amman=عمان MA:Marrakesh=مراكش
   UA:Odesa=Odessa
 `);
 
 /** Islands that people search for, under the town to offer. */
 export const ISLAND_NAMES = tableOf(`
   ES:Palma=Mallorca,Majorca ES:Maó=Menorca ES:Santa_Cruz_de_Tenerife=Tenerife ES:Arrecife=Lanzarote
-  ES:Puerto_del_Rosario=Fuerteventura GR:Firá=Santorini GR:Argostóli=Kefalonia GB:Portree=Skye
+  ES:Puerto_del_Rosario=Fuerteventura GR:Firá=Santorini GR:Argostólion=Kefalonia GB:Portree=Skye
   US:Kahului=Maui US:Honolulu=Oahu US:Lihue=Kauai NO:Svolvær=Lofoten DE:Westerland=Sylt
 `);
 

@@ -11,7 +11,8 @@ import { batchedInsert } from './batched-insert';
 import type { SourceAirport } from './sources';
 
 const FARTHEST_TOWN_KM = 75;
-const LONGEST_PART = 4;
+const MOST_PART_WORDS = 4;
+const SHORTEST_PART = 4;
 /** People fly to Queenstown in New Zealand, not to its larger namesake. */
 const AIRPORT_FAME = 0.4;
 
@@ -20,7 +21,7 @@ function partsOf(name: string): string[] {
   const words = foldedWords(name).filter(
     (word) => !AIRPORT_WORDS.has(word) && !AIRPORT_TITLE_WORDS.has(word),
   );
-  return wordRuns(words, LONGEST_PART)
+  return wordRuns(words, MOST_PART_WORDS)
     .map(({ key }) => key)
     .filter((key) => key.length > 2 && !LINKING_WORDS.has(key));
 }
@@ -59,7 +60,8 @@ export function writeAirports(
     };
     add('code', [keyOf(code)], CITY_CODES);
     add('nickname', [], AIRPORT_NICKNAMES);
-    add('part', [name, ...keywords].flatMap(partsOf), AIRPORT_NAME_PARTS);
+    const parts = [name, ...keywords].flatMap(partsOf).filter((key) => key.length >= SHORTEST_PART);
+    add('part', parts, AIRPORT_NAME_PARTS);
   }
   names.finish();
   database

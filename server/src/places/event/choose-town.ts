@@ -1,7 +1,8 @@
 import { distanceKm } from '../geometry/sphere';
-import { depthOf, FAME, liesIn, regionOf, type Town } from '../store/records';
+import { depthOf, FAME, fameByName, liesIn, regionOf, type Town } from '../store/records';
 import { FLIGHT_NUMBER } from '../words/travel-words';
 import type { ParsedText } from './parse/parse-text';
+import { overlaps } from './parse/spans';
 import { NEIGHBOURS_KM, type Reading } from './reading';
 
 const SUBURB_KM = 12;
@@ -52,9 +53,11 @@ function cityAround(readings: Reading[], { town }: Reading): Reading | undefined
 }
 
 /** "Paris or Rome" and "London / New York" do not say where the day is spent. */
-function isOneOfSeveral({ tokens }: ParsedText, readings: Reading[], chosen: Reading): boolean {
-  return readings.some(({ span, town }) => {
-    if (town.fame < FAME.famous || distanceKm(town, chosen.town) < 2 * NEIGHBOURS_KM) return false;
+function isOneOfSeveral({ tokens, spans }: ParsedText, chosen: Reading): boolean {
+  return spans.some((span) => {
+    const isCity = span.towns.some((town) => fameByName(town) >= FAME.famous);
+    const isNear = span.towns.some((town) => distanceKm(town, chosen.town) < 2 * NEIGHBOURS_KM);
+    if (!isCity || isNear || overlaps(span, chosen.span)) return false;
     const secondStart = Math.max(span.start, chosen.span.start);
     const words = tokens.slice(Math.min(span.end, chosen.span.end), secondStart);
     const between = words.map(({ word }) => word).join(' ') || tokens[secondStart]?.gap.trim();
@@ -66,7 +69,7 @@ function isOneOfSeveral({ tokens }: ParsedText, readings: Reading[], chosen: Rea
 function flightDestination({ text }: ParsedText, readings: Reading[]): Reading | undefined {
   if (!FLIGHT_NUMBER.test(text)) return undefined;
   const stops = readings.filter(
-    ({ placement, isConfirmed }) => placement === 'alone' && !isConfirmed,
+    ({ placement, isConfirmed }) => placement !== 'buried' && !isConfirmed,
   );
   return stops.find(
     ({ span }) =>
@@ -78,6 +81,6 @@ export function chooseTown(parsed: ParsedText, readings: Reading[]): Town | null
   const best = flightDestination(parsed, readings) ?? readings[0];
   if (!best) return null;
   const chosen = isSurelyTown(parsed, readings, best) ? best : (townWithin(readings, best) ?? best);
-  if (!chosen.isConfirmed && isOneOfSeveral(parsed, readings, chosen)) return null;
+  if (!chosen.isConfirmed && isOneOfSeveral(parsed, chosen)) return null;
   return (cityAround(readings, chosen) ?? chosen).town;
 }

@@ -76,6 +76,7 @@ export function bestReading(parsed: ParsedText, span: Span): Reading | undefined
     // In an address with no commas, the area or postcode shows which word is the town.
     const placement = hasPostcode || (isDirect && span.after.length > 0) ? 'alone' : placed;
     const isSure = placement === 'alone' || placement === 'announced';
+    const fitsLanguage = byLanguage.includes(countryOf(town.area));
     const hasNeighbour = around.some((other) => areNeighbours(town, other));
     const score =
       fameByName(town) +
@@ -85,13 +86,14 @@ export function bestReading(parsed: ParsedText, span: Span): Reading | undefined
       SCORE.postcode * Number(hasPostcode) +
       SCORE.afterStreet * Number(isAfterStreet && isSure) +
       SCORE.neighbour * Number(hasNeighbour) +
-      SCORE.language * Number(byLanguage.includes(countryOf(town.area))) +
+      SCORE.language * Number(fitsLanguage) +
       SCORE.accents * Number(hasSameAccents(written, town.name)) +
       SCORE.houseNumber * Number(mayBeStreet) +
       SCORE.lateness * (span.end / parsed.tokens.length);
     if (best && best.score >= score) continue;
     const isConfirmed = hasPostcode || (placement === 'alone' ? support > 0 : isSure && isDirect);
-    const isBacked = support > 0 || hasNeighbour || isAfterStreet;
+    const isBacked =
+      support > 0 || hasNeighbour || isAfterStreet || (fitsLanguage && placement === 'announced');
     best = { span, town, placement, hasPostcode, isConfirmed, isBacked, score };
   }
   return best;

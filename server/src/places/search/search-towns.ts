@@ -39,9 +39,9 @@ function findMatches(index: IndexReader, query: string, name: string): Match[] {
       ...matchQualified(index, words, nameWords.length),
       ...matchArea(index, words),
     ],
-    () => matchAddress(index, query),
     // The country first: "Portugal Porto".
     () => matchQualified(index, [...words.slice(1), ...words.slice(0, 1)], 0),
+    () => matchAddress(index, query),
     // What follows the comma is unknown or wrong. The results show their regions, so offer them.
     () => (nameWords.length > 0 ? matchName(index, nameWords) : []),
   ];

@@ -20,8 +20,8 @@ export interface IndexReader {
 
 const LAST_CHARACTER = '\u{10ffff}';
 const TOWNS = 'SELECT key, kind, words, towns.*';
-const AREAS = `SELECT key, path, isCode, isRough, population, chiefTown
-  FROM areaNames JOIN areas USING (path)`;
+const AREAS = `SELECT key, path, isCode, isRough, areas.population, chiefTown, latitude, longitude
+  FROM areaNames JOIN areas USING (path) JOIN towns ON id = chiefTown`;
 
 export function createIndexReader(database: Database): IndexReader {
   const byKeys = <Row>(select: string): ((keys: string[]) => Row[]) => {

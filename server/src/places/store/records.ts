@@ -37,8 +37,8 @@ export interface NamedTown extends Town {
   words: number;
 }
 
-/** A country, region or county. */
-export interface NamedArea {
+/** A country, region or county, with the coordinates of its best-known town. */
+export interface NamedArea extends Coordinates {
   key: string;
   /** The start of its towns' `area`. */
   path: string;

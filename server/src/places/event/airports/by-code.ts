@@ -7,6 +7,7 @@ import { isInside, overlaps } from '../parse/spans';
 import { has } from '../parse/tokens';
 import { type Mention, mentionsOf } from './mentions';
 
+const NEXT_CODE = /^ ?[-–—/] ?[A-Z]{3}$/;
 const CODE_AND_TERMINAL = /^\w{3} \d[A-Z]?$/;
 
 function isWrittenAsCode(
@@ -26,6 +27,13 @@ function isWrittenAsCode(
 
 function isWord({ span }: Mention): boolean {
   return ABBREVIATIONS.has(span.key) || rolesOf(span.key).length > 0;
+}
+
+/** Where the flight starts or calls, even if its last code is one that we do not know. */
+function isOnTheWay(parsed: ParsedText, { span }: Mention): boolean {
+  const next = parsed.tokens[span.end];
+  const leadsToCode = next !== undefined && NEXT_CODE.test(next.gap + next.text);
+  return leadsToCode || span.before[0]?.word === 'via' || isOrigin(parsed, span);
 }
 
 /** Another part of the text names the same airport or its town: "Valencia (VLC)". */
@@ -57,7 +65,7 @@ export function townByAirportCode(parsed: ParsedText, isJourney: boolean): Town 
 
   return codes.findLast((code) => {
     const { span, town } = code;
-    if (isOrigin(parsed, span) || span.before[0]?.word === 'via') return false;
+    if (isOnTheWay(parsed, code)) return false;
     if (isNamedAgain(parsed, code)) return true;
     const isWellKnown = town.isLarge || town.fame >= FAME.famous;
     if (isWord(code)) return isFlying && hasOnlyCodes && (town.isLarge || isJourney || isRoute);

@@ -1,3 +1,4 @@
+import { distanceKm } from '../../geometry/sphere';
 import { countryOf, depthOf, liesIn, type NamedArea, type Town } from '../../store/records';
 import type { ParsedText } from '../parse/parse-text';
 import { isCodeOfTownBefore } from '../parse/qualifiers';
@@ -13,7 +14,8 @@ const PARENT_COUNTRY: Record<string, string> = {
   HK: 'CN', MO: 'CN', PR: 'US', GU: 'US', VI: 'US', RE: 'FR', GP: 'FR', MQ: 'FR', GF: 'FR',
   SJ: 'NO', AX: 'FI', FO: 'DK', GL: 'DK', JE: 'GB', GG: 'GB', IM: 'GB',
 };
-const SUPPORT = { parentCountry: 0.5, country: 1, region: 1.5 };
+const NEAR_COUNTY_KM = 40;
+const SUPPORT = { nearly: 0.5, country: 1, region: 1.5 };
 
 /** What the areas in a text say about one meaning of a name. */
 export interface Agreement {
@@ -37,12 +39,23 @@ function sharesCountry(town: Town, { path }: NamedArea): boolean {
   return [country, PARENT_COUNTRY[country]].includes(countryOf(path));
 }
 
+/** People keep to old borders: Richmond is in Greater London, but its letters go to Surrey. */
+function isNearCounty(town: Town, areas: NamedArea[]): boolean {
+  return areas.some(
+    (area) =>
+      !area.isCode &&
+      depthOf(area.path) === 2 &&
+      sharesCountry(town, area) &&
+      distanceKm(town, area) < NEAR_COUNTY_KM,
+  );
+}
+
 function supportFrom(town: Town, { areas }: Span): number {
   const holding = areas.filter(({ path }) => liesIn(town, path));
   if (holding.some(({ path, isRough }) => depthOf(path) > 0 && !isRough)) return SUPPORT.region;
   if (holding.length > 0) return SUPPORT.country;
   const isParent = areas.some((area) => isCountry(area) && sharesCountry(town, area));
-  return isParent ? SUPPORT.parentCountry : 0;
+  return isParent || isNearCounty(town, areas) ? SUPPORT.nearly : 0;
 }
 
 /** Whether an area that is written after a town, and does not hold it, rules it out. */

@@ -53,9 +53,12 @@ function isStateInstead({ tokens }: ParsedText, reading: Reading, states: NamedA
 /** The name is a country's or a region's: "Jamaica", "Florida", "County Cork". */
 export function isAreaInstead(parsed: ParsedText, reading: Reading): boolean {
   const { span, town, hasPostcode, isConfirmed } = reading;
-  const areas = span.areas.filter(({ isCode }) => !isCode);
+  const areas = span.areas.filter((area) => !area.isCode);
   const own = areas.filter(({ path }) => liesIn(town, path));
 
+  // "LA" after a town is Louisiana, although Los Angeles answers to it too.
+  const isCode = span.start > 0 && span.areas.length > areas.length;
+  if (isCode && town.kind !== NAME_KIND.main) return true;
   if (isPlacedByNextArea(parsed, reading)) return false;
   if (hasRegionTitle(span)) {
     const fillsIt = own.some(({ population }) => town.population > MOST_OF_AREA * population);

@@ -2,7 +2,7 @@ import { ONE_WORD_STREET } from '../../words/street-words';
 import { ONE_WORD_VENUE } from '../../words/venue-words';
 import type { ParsedText } from '../parse/parse-text';
 import { neighbour, type Span } from '../parse/spans';
-import { followsApostrophe, has, isNumber, type Token } from '../parse/tokens';
+import { followsApostrophe, has, isNumber, isUnknown, type Token } from '../parse/tokens';
 
 /**
  * How a name sits in its segment, from the surest sign of a town to the weakest:
@@ -81,12 +81,11 @@ export function followsStreet({ segments }: ParsedText, span: Span): boolean {
   );
 }
 
-/** A street and number come after the name, which is then most likely the venue's. */
-export function precedesStreet({ segments }: ParsedText, span: Span): boolean {
-  return segments.some(
-    (segment) =>
-      (segment[0]?.position ?? 0) >= span.end &&
-      segment.some(isStreetWord) &&
-      segment.some(isNumber),
+/** A street and then some other name follow, so this one is the venue's. */
+export function headsAddress({ segments }: ParsedText, span: Span): boolean {
+  const later = segments.filter(([first]) => first && first.position >= span.end);
+  const street = later.findLastIndex(
+    (segment) => segment.some(isStreetWord) && segment.some(isNumber),
   );
+  return street >= 0 && later.slice(street + 1).some((segment) => segment.some(isUnknown));
 }

@@ -1,8 +1,10 @@
-import { liesIn } from '../../store/records';
+import { countryOf, liesIn, type NamedArea } from '../../store/records';
 import { HOUSE_NUMBER } from '../../words/street-words';
 import { rolesOf } from './roles';
 import { isInside, type Span } from './spans';
 import { has, isNumber, type Token } from './tokens';
+
+const FOUR_DIGIT_POSTCODES = new Set(['AU', 'NZ', 'ZA']);
 
 /** "IN" and "or" are states in "Gary IN" and "Bend, or", but not in "Drop in" or "Co. Kerry". */
 function canBeCode({ start, tokens, before, after, key }: Span): boolean {
@@ -14,6 +16,14 @@ function canBeCode({ start, tokens, before, after, key }: Span): boolean {
   return rolesOf(key).length === 0 || (endsSegment && (before.length === 0 || key.length === 2));
 }
 
+/** "NH 212" is a flight. Few countries put so short a postcode after a code. */
+function isAirline({ after: [next] }: Span, { path }: NamedArea): boolean {
+  const digits = next?.word ?? '';
+  return (
+    HOUSE_NUMBER.test(digits) && !(digits.length === 4 && FOUR_DIGIT_POSTCODES.has(countryOf(path)))
+  );
+}
+
 function isPadding(token: Token): boolean {
   return token.isNumber || has(token, 'regionMark');
 }
@@ -22,7 +32,9 @@ function isPadding(token: Token): boolean {
 export function findQualifiers(spans: Span[]): Span[] {
   const found: Span[] = [];
   for (const span of [...spans].reverse()) {
-    const areas = span.areas.filter(({ isCode }) => !isCode || canBeCode(span));
+    const areas = span.areas.filter(
+      (area) => !area.isCode || (canBeCode(span) && !isAirline(span, area)),
+    );
     const next = span.after.find((token) => !isPadding(token));
     const endsSegment = !next || found.some(({ start }) => start === next.position);
     if (areas.length > 0 && endsSegment) found.unshift({ ...span, areas });
