@@ -128,6 +128,8 @@ describe.each([
 
   test('of rival writes on one base, exactly one is applied', async () => {
     const { phone } = await start();
+    // Opens the connections first, so that the writes really overlap.
+    await Promise.all(Array.from({ length: 30 }, () => phone.sync()));
     const rivals = Array.from({ length: 10 }, () => put(phone, { baseVersion: 'none' }));
     const statuses = (await Promise.all(rivals)).map(({ status }) => status);
     expect(statuses.sort()).toEqual([200, ...Array(9).fill(409)]);

@@ -49,10 +49,9 @@ export function createGuards(context: Context, limits: RateLimits): Guards {
     return logId;
   }
 
-  const anyDevice: RequestHandler = async (request, { locals }, next) => {
+  const anyDevice: RequestHandler = (request, { locals }, next) => {
     locals.tokenHash = tokenHashOf(request);
-    if (!known.has(locals.tokenHash)) await lookUp(locals.tokenHash);
-    next();
+    return known.has(locals.tokenHash) ? next() : lookUp(locals.tokenHash).then(() => next());
   };
 
   const ownLog: RequestHandler = async (request, { locals }, next) => {
