@@ -21,6 +21,7 @@ import type {
 import type { Sql } from '@/services/database/database';
 import { withNewWeather } from '@/services/database/day-row';
 import type { DayRow } from '@/services/database/day-row';
+import { eventLinkTable } from '@/services/database/event-link-table';
 import { locationTable } from '@/services/database/location-table';
 
 import { changedRows } from '../commit';
