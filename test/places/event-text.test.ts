@@ -26,6 +26,8 @@ test.each([
   ['a town beside a link', 'https://example.com/paris; Tallinn office', 'Tallinn'],
   ['a street named after a town', 'Oxford Street, London', 'London'],
   ['a street with no word for street', 'Córdoba 1452, Rosario', 'Rosario'],
+  ['a numbered block', '1-2 Honmachi, Amakusa, Kumamoto, Japan', 'Amakusa'],
+  ["a town in another airport's name", 'Aden Airport', 'Aden'],
   ['a venue named after a city', 'Casablanca, 8 Mill Lane, Frome', 'Frome'],
   ['a venue named after a country', 'Santa Lucia, Storgata 3, 4950 Risør, Norway', 'Risør'],
   ['a room in a real town', 'Meeting room Berlin, Leopoldstraße 5, 80802 München', 'Munich'],
@@ -36,6 +38,7 @@ test.each([
   ['a flight in codes', 'UA 901 SFO-LHR', 'London'],
   ["a flight whose airline shares a state's code", 'Flight to Tokyo (NH 212)', 'Tokyo'],
   ['a flight with a stop', 'ZRH to BOS via KEF', 'Boston'],
+  ['a flight to an island', 'Athens → Rhodes (RHO)', 'Rhodes'],
   ['a flight in words', 'Flug von Hamburg nach Wien', 'Vienna'],
   ['a flight to a small town', 'Helsinki - Ivalo (AY601)', 'Ivalo'],
 ])('reads %s', (_, text, name) => {

@@ -16,6 +16,8 @@ const FEATURE_FAME: Record<string, number> = {
 const LEAST_POPULATION = 500;
 /** A British town is usually the one that its namesakes were named after. */
 const ORIGINAL_FAME = 0.4;
+/** The old names of so large a city stay in use: Madras, Calcutta. */
+const METROPOLIS = 2_000_000;
 const TRANSLATION_WEIGHT = 1.5;
 
 /** Size alone would put Valencia in Venezuela: the number of a town's names shows its renown. */
@@ -32,7 +34,11 @@ function fameOf({ population, alternates, feature, country }: SourceTown): numbe
 
 function markContestedNames(database: Database): void {
   database.exec(`
-    UPDATE names SET kind = ${NAME_KIND.contested} WHERE kind = ${NAME_KIND.alternate} AND key IN
+    UPDATE names SET kind = iif(
+      (SELECT lower(substr(name, 1, 1)) = substr(key, 1, 1) OR population >= ${METROPOLIS}
+       FROM towns WHERE id = town),
+      ${NAME_KIND.contested}, ${NAME_KIND.former})
+    WHERE kind = ${NAME_KIND.alternate} AND key IN
     (SELECT key FROM names WHERE kind <= ${NAME_KIND.short} AND weight >= ${toWeight(FAME.village)})`);
 }
 

@@ -64,7 +64,8 @@ export function bestReading(parsed: ParsedText, span: Span): Reading | undefined
   const byLanguage = countriesByLanguage(parsed);
   const isAfterStreet = followsStreet(parsed, span);
   // Many streets have no word for street: "Córdoba 1452, Rosario".
-  const mayBeStreet = !isAfterStreet && HOUSE_NUMBER.test(span.after[0]?.word ?? '');
+  const numbers = [span.after[0], byPostcode.length === 0 ? span.before[0] : undefined];
+  const mayBeStreet = !isAfterStreet && numbers.some((one) => HOUSE_NUMBER.test(one?.word ?? ''));
   const around = townsAround(parsed, span);
   const written = span.tokens.map(({ text }) => text).join(' ');
 

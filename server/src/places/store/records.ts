@@ -17,18 +17,37 @@ export interface Town extends Coordinates {
 /** Levels of fame: roughly a village, a resort, a county town, a city and a world city. */
 export const FAME = { village: 4, known: 4.8, notable: 6.2, famous: 7.2, worldwide: 8.8 } as const;
 
-/**
- * Frankfurt am Main has the short name "Frankfurt", the alternate "Francfort" and the ending "Main".
- * An alternate is contested when it is another town's own name, as Hong Kong's "Victoria" is.
- */
-export const NAME_KIND = { main: 0, short: 1, alternate: 2, contested: 3, ending: 4 } as const;
+/** From the most trusted kind of name to the least. */
+export const NAME_KIND = {
+  main: 0,
+  /** "Jerez" for Jerez de la Frontera. */
+  short: 1,
+  /** "Mailand" for Milan. */
+  alternate: 2,
+  /** An alternate that is another town's own name: "Atenas" for Athens. */
+  contested: 3,
+  /** The same, but nothing like the main name, and so mostly an old one: "Sion" for Jerusalem. */
+  former: 4,
+  /** "Janeiro". Only the search box uses these. */
+  ending: 5,
+} as const;
 export type NameKind = (typeof NAME_KIND)[keyof typeof NAME_KIND];
 
 /** The fame that a town gives up when found by each kind of name. */
-export const NAME_COST: Record<NameKind, number> = { 0: 0, 1: 0.6, 2: 1.3, 3: 2.9, 4: 3.2 };
+export const NAME_COST: Record<NameKind, number> = {
+  [NAME_KIND.main]: 0,
+  [NAME_KIND.short]: 0.6,
+  [NAME_KIND.alternate]: 1.3,
+  [NAME_KIND.contested]: 2.9,
+  [NAME_KIND.former]: 2.9,
+  [NAME_KIND.ending]: 3.2,
+};
 
-/** So that Sion is the Swiss town, although it is also a name of Jerusalem. */
-const MOST_CONTESTED_FAME = 5.8;
+/** However great a city, it gives way to a fair-sized town whose own name this is. */
+const MOST_FAME: Partial<Record<NameKind, number>> = {
+  [NAME_KIND.contested]: 5.8,
+  [NAME_KIND.former]: 4.3,
+};
 
 export interface NamedTown extends Town {
   key: string;
@@ -61,8 +80,7 @@ export interface AirportTown extends Town {
 
 /** How well a town is known by the name that found it. */
 export function fameByName({ fame, kind }: NamedTown): number {
-  const most = kind === NAME_KIND.contested ? MOST_CONTESTED_FAME : Infinity;
-  return Math.min(fame - NAME_COST[kind], most);
+  return Math.min(fame - NAME_COST[kind], MOST_FAME[kind] ?? Infinity);
 }
 
 export function countryOf(path: string): string {

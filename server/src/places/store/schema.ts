@@ -1,5 +1,5 @@
 /** Raise it with any change to the tables or to what the build writes in them. */
-export const FORMAT_VERSION = 5;
+export const FORMAT_VERSION = 8;
 
 /** Fame as the one-byte number by which names are sorted. */
 export function toWeight(fame: number): number {

@@ -1,10 +1,13 @@
+import { distanceKm } from '../../geometry/sphere';
 import { FAME, NAME_KIND, type Town } from '../../store/records';
 import { ABBREVIATIONS, FLIGHT_NUMBER } from '../../words/travel-words';
 import { isOrigin } from '../evidence/other-meanings';
+import { isRoomListing } from '../evidence/rooms';
 import type { ParsedText } from '../parse/parse-text';
 import { rolesOf } from '../parse/roles';
 import { isInside, overlaps } from '../parse/spans';
 import { has } from '../parse/tokens';
+import { NEIGHBOURS_KM } from '../reading';
 import { type Mention, mentionsOf } from './mentions';
 
 const NEXT_CODE = /^ ?[-–—/] ?[A-Z]{3}$/;
@@ -40,7 +43,9 @@ function isOnTheWay(parsed: ParsedText, { span }: Mention): boolean {
 function isNamedAgain({ spans }: ParsedText, { span, town }: Mention): boolean {
   return spans
     .filter((other) => !overlaps(other, span) && other.key !== span.key)
-    .some(({ towns, airports }) => [...towns, ...airports].some(({ id }) => id === town.id));
+    .some(({ towns, airports }) =>
+      [...towns, ...airports].some((named) => distanceKm(named, town) < NEIGHBOURS_KM),
+    );
 }
 
 /**
@@ -66,10 +71,16 @@ export function townByAirportCode(parsed: ParsedText, isJourney: boolean): Town 
   return codes.findLast((code) => {
     const { span, town } = code;
     if (isOnTheWay(parsed, code)) return false;
-    if (isNamedAgain(parsed, code)) return true;
+    if (isNamedAgain(parsed, code)) return !isRoomListing(parsed, span);
     const isWellKnown = town.isLarge || town.fame >= FAME.famous;
     if (isWord(code)) return isFlying && hasOnlyCodes && (town.isLarge || isJourney || isRoute);
-    if (isFlying) return hasOnlyCodes || isRoute || (isWellKnown && text !== text.toUpperCase());
+    if (isFlying)
+      return (
+        hasOnlyCodes ||
+        isRoute ||
+        (isJourney && span.tokens[0]?.gap.endsWith('(')) ||
+        (isWellKnown && text !== text.toUpperCase())
+      );
     const isTownName = span.towns.some(
       ({ fame, kind }) => kind === NAME_KIND.main && fame >= FAME.notable,
     );

@@ -1,5 +1,5 @@
 import { distanceKm } from '../../geometry/sphere';
-import { FAME, type Town } from '../../store/records';
+import { FAME, fameByName, type Town } from '../../store/records';
 import { agreementWith } from '../evidence/agreement';
 import { isOrigin, meansSomethingElse } from '../evidence/other-meanings';
 import type { ParsedText } from '../parse/parse-text';
@@ -51,8 +51,8 @@ function fitsText(parsed: ParsedText, readings: Reading[], { span, town }: Menti
     (reading) =>
       reading.isConfirmed ||
       isInside(span, reading.span) ||
-      (reading.town.fame >= FAME.famous &&
-        (reading.town.fame > town.fame || reading.span.start >= span.end)),
+      (fameByName(reading.town) >= FAME.famous &&
+        (reading.town.fame > town.fame || reading.span.start >= span.start)),
   );
   return !isOutweighed && !agreementWith(parsed, span)(town).isContradicted;
 }
