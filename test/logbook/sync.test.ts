@@ -1,3 +1,4 @@
+import { renewLogIds } from '@server/sync/after-restore';
 import { PLACES } from '@test/support/backend';
 import { fillLog } from '@test/support/phone-log';
 import { createScene, day, typedWeather } from '@test/support/phone-scene';
@@ -119,6 +120,19 @@ describe('two linked phones', () => {
     await scene.link(pixel, third);
     expect(third.versions()).toEqual(iphone.versions());
     expect(pixel.stores.sync.get().linkLost).toBe(false);
+  });
+
+  test('a server restored from a backup gets back what it lost, settings included', async () => {
+    const { database } = scene.backend.context;
+    const query = (source) => database.write((manager) => manager.query(source));
+    await query('CREATE TABLE backup AS SELECT * FROM entries');
+    await iphone.logbook.settings.change({ tempUnit: 'F' });
+    await iphone.edit(day(-1), { userNote: 'After the backup' });
+    await query('REPLACE INTO entries SELECT * FROM backup');
+    await renewLogIds(database);
+    await apart();
+    expect((await pixel.day(day(-1))).userNote).toBe('After the backup');
+    expect(pixel.stores.settings.get().settings.tempUnit).toBe('F');
   });
 
   test('a phone that leaves keeps its days and shares no more', async () => {

@@ -16,11 +16,14 @@ async function changePosition(context: Context, change: Partial<SyncPosition>): 
 }
 
 /** The old log is read to its end first, since this phone may be the last to hold it. */
-function changeLog(context: Context, leaving: boolean, ask: () => Promise<void>): Promise<void> {
+function changeLog(
+  context: Context,
+  asked: 'join' | 'leave',
+  ask: () => Promise<void>,
+): Promise<void> {
   return context.syncLock(async () => {
     await pullPages(context);
-    // Until a pull says which log the token is in, nothing may be sent: the reply can be lost.
-    await changePosition(context, { leaving, unsure: true });
+    await changePosition(context, { asked });
     await ask();
     await reachesBackend(pullPages(context));
   });
@@ -36,11 +39,11 @@ export function createLinkCode(context: Context): Promise<LinkCode> {
 }
 
 export function joinLog(context: Context, code: string): Promise<void> {
-  return changeLog(context, false, () => context.backend.sync.link(code));
+  return changeLog(context, 'join', () => context.backend.sync.link(code));
 }
 
 export function leaveLog(context: Context): Promise<void> {
-  return changeLog(context, true, () => context.backend.sync.unlink());
+  return changeLog(context, 'leave', () => context.backend.sync.unlink());
 }
 
 export async function syncNow(context: Context): Promise<void> {

@@ -28,15 +28,15 @@ async function startOver(
   { logId, devices }: SyncPage,
 ): Promise<SyncPosition> {
   await syncQueue.restart(sql);
-  const linkLost = devices === 1 && (before.linkLost || (before.devices > 1 && !before.leaving));
+  const linkLost =
+    devices === 1 && (before.linkLost || (before.devices > 1 && before.asked !== 'leave'));
   const position = {
     ...before,
     logId,
     devices,
     linkLost,
     cursor: null,
-    joining: true,
-    leaving: false,
+    caughtUp: false,
     heldSettings: null,
   };
   await factTable.set(sql, 'sync', position);
@@ -60,15 +60,16 @@ async function takePage(
   if (page.more) {
     await factTable.set(sql, 'sync', position);
   } else {
-    if (settings) await receiveSettings(context, sql, settings, before.joining);
+    if (settings)
+      await receiveSettings(context, sql, settings, before.asked === 'join' && !before.caughtUp);
     const lastSyncedAt = toInstant(Math.floor(context.clock.now() / MINUTE_MS) * MINUTE_MS);
     const linkLost = before.linkLost && page.devices === 1;
     await factTable.set(sql, 'sync', {
       ...position,
       lastSyncedAt,
       linkLost,
-      joining: false,
-      unsure: false,
+      asked: null,
+      caughtUp: true,
       heldSettings: null,
     });
   }

@@ -107,7 +107,8 @@ export async function pushBatch(context: Context): Promise<number> {
     settings: await readSettings(context, sql),
     days: await dayTable.waitingToSync(sql, ROWS_PER_BATCH),
   }));
-  if (position.unsure || position.joining) return 0;
+  // Nothing is sent until a pull has said which log the token is in, and what that log holds.
+  if (position.asked !== null || !position.caughtUp) return 0;
 
   // Locations go first, so that the server never holds a row whose place it lacks.
   await forEachLimited(locations, WRITES_IN_FLIGHT, (location) => pushLocation(context, location));

@@ -101,7 +101,10 @@ export async function receiveSettings(
   const row = await readSettings(context, sql);
   if (version === row.serverVersion) return;
   const replaced = joining ? {} : row.replaced;
-  const merged = mergeSettings(row.settings, theirs, replaced);
+  // A log restored from a backup holds older settings than the phones that wrote them.
+  const fellBack =
+    !joining && row.serverVersion === null && compareUpdates(row.settings, theirs) > 0;
+  const merged = fellBack ? row.settings : mergeSettings(row.settings, theirs, replaced);
   const home = await locationTable.find(sql, merged.defaultLocationId);
   const settings = { ...merged, defaultLocationId: home?.id ?? row.settings.defaultLocationId };
   const agreed = sameContent(settings, theirs);

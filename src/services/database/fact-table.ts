@@ -39,12 +39,10 @@ export interface SyncPosition {
   cursor: Instant | null;
   devices: number;
   lastSyncedAt: Instant | null;
-  /** The first pull from this log has not finished. */
-  joining: boolean;
-  /** The user asked to leave, so a new log is no surprise. */
-  leaving: boolean;
-  /** The token may have changed logs since the last pull. */
-  unsure: boolean;
+  /** What the user asked for since the last whole pull. The reply may have been lost. */
+  asked: 'join' | 'leave' | null;
+  /** This log has been read to its end at least once. */
+  caughtUp: boolean;
   linkLost: boolean;
   /** Settings wait for the last page, which their default location may be on. */
   heldSettings: Versioned<Settings> | null;
@@ -82,9 +80,8 @@ const AT_FIRST_LAUNCH: Facts = {
     cursor: null,
     devices: 1,
     lastSyncedAt: null,
-    joining: false,
-    leaving: false,
-    unsure: false,
+    asked: null,
+    caughtUp: false,
     linkLost: false,
     heldSettings: null,
   },
