@@ -20,6 +20,7 @@ test.each([
 
 test.each([
   'St.Gallen',
+  '2510-001 Óbidos',
   'Dinner @ Noma, Copenhagen',
   '1600 Main St\nAustin, TX 78701',
   'LH 400 FRA/JFK',
