@@ -80,6 +80,7 @@ test('a reinstall reads its days back, in the unit that is confirmed', async ({ 
   await phone.onboardDaysAgo(2);
   await phone.menu('Settings');
   await phone.tap('°F', 'radio');
+  await expect(phone.find('radio', '°F')).toBeChecked();
   await phone.tap('Close');
   await phone.typeTemperatures(day(-1), '50', '41');
   await phone.type('Note', 'Before the new phone');
@@ -94,6 +95,10 @@ test('a reinstall reads its days back, in the unit that is confirmed', async ({ 
   await phone.tap('Use this calendar');
   await phone.search('Lisbon');
 
+  await expect(phone.row(day(-1))).toContainText('50°/41°');
+  await phone.menu('Settings');
+  await phone.tap('°C', 'radio');
+  await phone.tap('Close');
   await expect(phone.row(day(-1))).toContainText('10°/5°');
   await phone.row(day(-1)).click();
   await expect(phone.find('textbox', 'Note')).toHaveValue('Before the new phone');

@@ -15,7 +15,7 @@ test.describe('with a note half typed', () => {
       () => page.mouse.click(195, 6),
       () => page.keyboard.press('Escape'),
       () => phone.find('heading', 'Today').dragTo(phone.find('button', 'Save')),
-      () => page.goBack(),
+      () => page.evaluate(() => history.back()),
     ];
     for (const leave of waysOut) {
       await leave();

@@ -23,7 +23,7 @@ export const PROFILES = ['ios', 'android'] as const;
 interface PhoneOptions extends BrowserContextOptions {
   profile?: (typeof PROFILES)[number];
   backendUrl?: string;
-  /** By default the phone's clock starts at noon on `TODAY`. */
+  /** For a backend in a process of its own, whose clock the test cannot set. */
   realClock?: boolean;
 }
 
@@ -31,6 +31,8 @@ interface Fixtures {
   profile: (typeof PROFILES)[number];
   /** Whether days say that their weather is a sample. */
   sample: boolean;
+  /** When the clocks of the phones and the backend start. */
+  startsAt: string;
   now: () => number;
   backend: TestBackend;
   /** A browser profile of its own, with the app freshly installed. */
@@ -42,8 +44,10 @@ export const test = base.extend<Fixtures>({
   profile: ['ios', { option: true }],
   sample: [false, { option: true }],
 
-  now: async ({}, provide) => {
-    const shift = Date.parse(`${TODAY}T12:00:00Z`) - Date.now();
+  startsAt: [`${TODAY}T12:00:00Z`, { option: true }],
+
+  now: async ({ startsAt }, provide) => {
+    const shift = Date.parse(startsAt) - Date.now();
     await provide(() => Date.now() + shift);
   },
 
@@ -72,6 +76,11 @@ export const test = base.extend<Fixtures>({
       closers.push(() => context.close().then(() => site.close(0)));
 
       context.on('weberror', (error) => faults.push(error.error()));
+      context.on('console', (message) => {
+        const isOurs =
+          message.type() === 'error' && !message.text().startsWith('Failed to load resource');
+        if (isOurs) faults.push(message.text());
+      });
       context.on('request', (request) => {
         const { origin, protocol } = new URL(request.url());
         const known = protocol === 'data:' || [site.url, backendUrl].includes(origin);
@@ -85,7 +94,7 @@ export const test = base.extend<Fixtures>({
     });
 
     await Promise.all(closers.map((close) => close()));
-    expect(faults, 'No error is uncaught, and no host but the backend is contacted').toEqual([]);
+    expect(faults, 'No error is logged, and no host but the backend is contacted').toEqual([]);
   },
 
   phone: async ({ newPhone }, provide) => provide(await newPhone()),

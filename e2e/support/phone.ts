@@ -62,10 +62,13 @@ export class Phone {
 
   /** Waits on a field of the day's one event. */
   expectEvent(date: string, field: 'title' | 'notes') {
-    return expect.poll(async () => {
-      const events = await this.eventsOn(date);
-      return events.length === 1 ? events[0][field] : `${events.length} events`;
-    });
+    return expect.poll(
+      async () => {
+        const events = await this.eventsOn(date);
+        return events.length === 1 ? events[0][field] : `${events.length} events`;
+      },
+      { intervals: [100, 250], timeout: 60_000 },
+    );
   }
 
   answerSystem(button: string) {

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
+
+import { useLeaveGuard } from './use-leave-guard';
 
 export interface SheetRoute {
   /** Leaves, or starts `asking` when something is unsaved. Every other way out does the same. */
@@ -16,7 +17,7 @@ export function useSheetRoute(unsaved: boolean = false): SheetRoute {
   const [asking, setAsking] = useState(false);
   const [finished, setFinished] = useState(false);
 
-  usePreventRemove(unsaved && !finished, () => setAsking(true));
+  useLeaveGuard(unsaved && !finished, () => setAsking(true));
 
   useEffect(() => {
     if (finished) navigation.goBack();

@@ -1,0 +1,1 @@
+export { usePreventRemove as useLeaveGuard } from 'expo-router/react-navigation';
