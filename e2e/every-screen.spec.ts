@@ -98,6 +98,7 @@ for (const { textScale, ...viewport } of SIZES) {
       await phone.save();
       await see('Back in Lisbon?', 'list-away');
       await see('-88°/-89°', 'list-long');
+      await phone.passTo(day(3));
       await phone.tap('Back in Lisbon?');
       await see('April 2027', 'back-home');
     });

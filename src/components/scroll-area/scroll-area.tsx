@@ -15,6 +15,7 @@ export function ScrollArea({ steady, children }: Props): ReactElement {
     <ScrollView
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
+      tabIndex={0}
       maintainVisibleContentPosition={steady ? { minIndexForVisible: 0 } : undefined}
       contentContainerStyle={styles.content}
     >

@@ -20,6 +20,7 @@ export function AddTodayCard(): ReactElement {
   const online = useStore('connection', (state) => state.online);
   const refreshing = useStore('activity', (state) => state.refreshing);
   const { run, busy } = useAction();
+  const working = busy || refreshing;
   const title = empty ? text.dayList.empty : text.dayList.todayMissing;
 
   return (
@@ -29,14 +30,14 @@ export function AddTodayCard(): ReactElement {
       style={styles.vacant}
     >
       <View style={styles.plus}>
-        {busy || refreshing ? (
+        {working ? (
           <ActivityIndicator aria-hidden color={colors.text} />
         ) : (
           <Icon name="plus" size={26} />
         )}
       </View>
       <AppText centered variant="strong">
-        {title}
+        {working ? text.dayList.refreshing : title}
       </AppText>
       <Hint centered>{online ? text.dayList.addHint : text.dayList.addOffline}</Hint>
     </Touchable>

@@ -16,11 +16,10 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** How far the logbook's long work has come. Work on a single day is not worth a bar. */
+/** How far the logbook's long work has come. */
 export function WorkProgress({ jobs, style }: Props): ReactElement | null {
   const progress = useStore('activity', (state) => state.progress);
-  if (!progress || (progress.total ?? progress.done) <= 1) return null;
-  if (jobs && !jobs.includes(progress.job)) return null;
+  if (!progress || (jobs && !jobs.includes(progress.job))) return null;
 
   const { job, done, total } = progress;
   const counted = text.common.progress(done, total);

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { IsoDate } from '@skykept/core';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { RefreshControl, View } from 'react-native';
 
@@ -40,6 +40,7 @@ export function DayList({
   const days = useStore('dayList', (state) => state);
   const online = useStore('connection', (state) => state.online);
   const items = useMemo(() => listItems(days), [days]);
+  const [growsUpward] = useState(days.hasLater);
 
   function draw(item: ListItem): ReactElement {
     switch (item.kind) {
@@ -63,8 +64,8 @@ export function DayList({
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={({ item }) => <View style={styles.item}>{draw(item)}</View>}
-      // Holding the rows still would push a new banner out of sight above Today.
-      maintainVisibleContentPosition={{ disabled: !days.hasLater }}
+      // In a list that starts at Today, holding the rows still would hide a new banner above it.
+      maintainVisibleContentPosition={{ disabled: !growsUpward }}
       indicatorStyle="white"
       ListHeaderComponent={
         <>
