@@ -11,7 +11,7 @@ export const daySheet = {
   weather: 'Weather',
   sources: { forecast: 'Forecast', custom: 'Custom' },
   sourceDetails: {
-    forecast: 'Kept up to date until the day is over.',
+    forecast: 'From the weather service, and final once the day is over.',
     custom: 'Your own values. A refresh never changes them.',
   },
   emojis: `Emoji, up to ${LIMITS.maxEmojis}, in the order of the day`,
