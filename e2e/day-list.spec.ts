@@ -104,10 +104,15 @@ test('a reinstall reads its days back, in the unit that is confirmed', async ({ 
   await expect(phone.find('textbox', 'Note')).toHaveValue('Before the new phone');
 });
 
-test('a second tab says why it cannot open', async ({ phone }) => {
+test('a second tab says why it cannot open, and opens once the first is closed', async ({
+  phone,
+}) => {
   const tab = await phone.page.context().newPage();
   await tab.goto('/');
   await expect(tab.getByText('open in another tab')).toBeVisible();
+
+  await phone.page.close();
+  await expect(tab.getByRole('button', { name: 'Allow calendar access' })).toBeVisible();
 });
 
 test.describe('with made-up weather', () => {

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
+import { Animated, Easing, Platform } from 'react-native';
+
+import { useReducedMotion } from './use-reduced-motion';
 
 function toward(
   value: Animated.Value,
@@ -23,20 +25,14 @@ const MOTIONS: Record<'enter' | 'pulse', (value: Animated.Value) => Animated.Com
 /** A value that moves from 0 to 1, or stands at 1 for someone who asked for less motion. */
 export function useMotion(motion: keyof typeof MOTIONS): Animated.Value {
   const [value] = useState(() => new Animated.Value(0));
+  const reduced = useReducedMotion();
 
   useEffect(() => {
-    let mounted = true;
+    if (reduced) return value.setValue(1);
     const animation = MOTIONS[motion](value);
-    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
-      if (!mounted) return;
-      if (reduced) value.setValue(1);
-      else animation.start();
-    });
-    return () => {
-      mounted = false;
-      animation.stop();
-    };
-  }, [motion, value]);
+    animation.start();
+    return () => animation.stop();
+  }, [motion, reduced, value]);
 
   return value;
 }

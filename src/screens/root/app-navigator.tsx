@@ -7,11 +7,11 @@ import type { ReactElement } from 'react';
 import { OverlayHost } from '@/components/overlay/overlay-host';
 import { useApp, useStore } from '@/hooks/use-app';
 import { useLifecycle } from '@/hooks/use-lifecycle';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 import { styles } from './root.styles';
 
 const SHEET: StackNavigationOptions = {
-  animation: 'fade',
   cardOverlayEnabled: false,
   cardStyle: styles.fill,
   detachPreviousScreen: false,
@@ -34,12 +34,13 @@ function usePaywallAfter(onboarded: boolean): void {
 /** The JavaScript stack keeps every sheet in one view tree. A native modal would cover the notices. */
 export function AppNavigator(): ReactElement {
   const onboarded = useStore('settings', (state) => state.defaultLocation !== null);
+  const reducedMotion = useReducedMotion();
   useLifecycle();
   usePaywallAfter(onboarded);
 
   return (
     <Stack
-      screenOptions={SHEET}
+      screenOptions={{ ...SHEET, animation: reducedMotion ? 'none' : 'fade' }}
       screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
     >
       <Stack.Screen name="index" />
