@@ -4,7 +4,7 @@ import type { BrowserContextOptions } from '@playwright/test';
 import { PLACES, startTestBackend } from '@test/support/backend';
 import type { TestBackend } from '@test/support/backend';
 
-import { Phone, TODAY } from './phone';
+import { Phone, TODAY, USUAL_DEVICE } from './phone';
 import { serveApp } from './serve-app';
 
 export { expect };
@@ -65,14 +65,7 @@ export const test = base.extend<Fixtures>({
     await provide(async (options = {}) => {
       const { profile = usualProfile, backendUrl = backend.url, realClock, ...rest } = options;
       const site = await serveApp(backendUrl);
-      const context = await browser.newContext({
-        baseURL: site.url,
-        locale: 'en-GB',
-        reducedMotion: 'reduce',
-        timezoneId: 'Europe/Lisbon',
-        viewport: { width: 390, height: 844 },
-        ...rest,
-      });
+      const context = await browser.newContext({ ...USUAL_DEVICE, baseURL: site.url, ...rest });
       closers.push(() => context.close().then(() => site.close(0)));
 
       context.on('weberror', (error) => faults.push(error.error()));

@@ -7,6 +7,13 @@ export const TODAY = '2027-04-14';
 /** The date that many days after `TODAY`. */
 export const day = (offset: number) => addDays(TODAY, offset);
 
+export const USUAL_DEVICE = {
+  locale: 'en-GB',
+  reducedMotion: 'reduce',
+  timezoneId: 'Europe/Lisbon',
+  viewport: { width: 390, height: 844 },
+} as const;
+
 /** The app in one browser profile, as a person uses it. */
 export class Phone {
   constructor(readonly page: Page) {}

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const FEWEST_STEPS = 30;
+const FEWEST_STEPS = 30;
 export const TOWNS = ['lisbon', 'oslo', 'rome', 'losAngeles', 'kiritimati'] as const;
 const ZONES = ['Europe/Lisbon', 'America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Kiritimati'];
 

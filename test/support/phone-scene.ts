@@ -86,8 +86,6 @@ export async function createScene(options: TestBackendOptions = {}) {
   return scene;
 }
 
-export type Scene = Awaited<ReturnType<typeof createScene>>;
-
 /** A promise that a test resolves by hand. */
 export function gate() {
   let open = (): void => undefined;

@@ -16,7 +16,7 @@ export type Condition = (typeof CONDITIONS)[number];
 const NIGHT = '-night';
 const WITH_SUN: readonly Condition[] = ['clear', 'mostly-clear', 'partly-cloudy', 'drizzle'];
 
-export function severityOf(condition: Condition): number {
+function severityOf(condition: Condition): number {
   return CONDITIONS.indexOf(condition);
 }
 

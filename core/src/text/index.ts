@@ -3,7 +3,6 @@ export * from './custom/limit-errors';
 export * from './custom/parse-custom-fields';
 export { SAMPLE_LINE, gustLine, precipLine } from './detail-lines';
 export { composeEventText } from './event/compose-event-text';
-export type { EventDay } from './event/compose-event-text';
 export * from './event/foreign-lines';
 export { findMarker } from './event/notes';
 export * from './event/read-event-text';

@@ -1,5 +1,5 @@
 import type { IsoDate } from '@skykept/core';
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,25 +16,29 @@ import { monthAndYear, monthName, text, yearOf } from '@/localization';
 import { styles } from './day-list.styles';
 
 const MONTH_NUMBERS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
+const YEARS_IN_VIEW = 4;
 
-interface Props {
+interface YearsProps {
+  recorded: string[];
   onPick(firstDay: IsoDate): void;
-  onClose(): void;
 }
 
-export function MonthSheet({ onPick, onClose }: Props): ReactElement {
-  const { list } = useLogbook();
-  const loaded = useLoaded(useCallback(() => list.listMonths(), [list]));
+function Years({ recorded, onPick }: YearsProps): ReactNode {
+  const years = [...new Set(recorded.map(yearOf))].reverse();
+  // A long log's older years are drawn once the sheet is showing.
+  const drawn = useDeferredValue(years.length, YEARS_IN_VIEW);
+  if (years.length === 0) return <Message icon="calendar" detail={text.dayList.noMonths} />;
 
-  function drawMonth(month: string, recorded: boolean): ReactElement {
+  function drawMonth(month: string): ReactElement {
     const date = `${month}-01`;
+    const hasDays = recorded.includes(month);
     return (
       <Touchable
         key={month}
         aria-label={monthAndYear(date)}
-        disabled={!recorded}
+        disabled={!hasDays}
         onPress={() => onPick(date)}
-        style={[styles.month, recorded && styles.recordedMonth]}
+        style={[styles.month, hasDays && styles.recordedMonth]}
       >
         <AppText centered adjustsFontSizeToFit variant="detail" numberOfLines={1}>
           {monthName(date)}
@@ -43,22 +47,28 @@ export function MonthSheet({ onPick, onClose }: Props): ReactElement {
     );
   }
 
-  function drawYears(recorded: string[]): ReactNode {
-    if (recorded.length === 0) return <Message icon="calendar" detail={text.dayList.noMonths} />;
-    return [...new Set(recorded.map(yearOf))].reverse().map((year) => (
-      <Section key={year} label={year}>
-        <View style={styles.months}>
-          {MONTH_NUMBERS.map((number) => `${year}-${number}`).map((month) =>
-            drawMonth(month, recorded.includes(month)),
-          )}
-        </View>
-      </Section>
-    ));
-  }
+  return years.slice(0, drawn).map((year) => (
+    <Section key={year} label={year}>
+      <View style={styles.months}>
+        {MONTH_NUMBERS.map((number) => drawMonth(`${year}-${number}`))}
+      </View>
+    </Section>
+  ));
+}
+
+interface Props extends Pick<YearsProps, 'onPick'> {
+  onClose(): void;
+}
+
+export function MonthSheet({ onPick, onClose }: Props): ReactElement {
+  const { list } = useLogbook();
+  const loaded = useLoaded(useCallback(() => list.listMonths(), [list]));
 
   return (
     <Sheet title={text.dayList.jump} onClose={onClose}>
-      <WhenLoaded loaded={loaded}>{drawYears}</WhenLoaded>
+      <WhenLoaded loaded={loaded}>
+        {(recorded) => <Years recorded={recorded} onPick={onPick} />}
+      </WhenLoaded>
     </Sheet>
   );
 }

@@ -35,7 +35,7 @@ function isSunlit(hours: Hour[]): boolean {
   return bright.filter(({ dark }) => !dark).length >= Math.max(1, bright.length / 3);
 }
 
-export function skyOf(hours: Hour[]): Sky {
+function skyOf(hours: Hour[]): Sky {
   const share = (test: (hour: Hour) => boolean): number => hours.filter(test).length / hours.length;
   const bright = share(isBright);
   const broken = share(({ condition }) => condition === 'partly-cloudy');
