@@ -83,6 +83,8 @@ export function createAppConfig(variant: Variant, environment: Environment): Exp
       ['expo-secure-store', { faceIDPermission: false }],
       ['react-native-android-widget', ANDROID_WIDGETS],
       '@bacons/apple-targets',
+      // Without the scene life cycle, iOS 27 stops an app built with Xcode 27 at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ],
   };
   return withLaunchColor(config, colors.ground);

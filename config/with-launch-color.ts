@@ -14,6 +14,12 @@ import type { ConfigPlugin } from 'expo/config-plugins';
 const IOS_COLOR = 'LaunchColor';
 const ANDROID_COLOR = 'splashscreen_background';
 
+const ANDROID_THEME = [
+  { name: 'android:windowBackground', value: `@color/${ANDROID_COLOR}` },
+  // A phone in light mode would otherwise lay a pale bar under its three buttons.
+  { name: 'android:enforceNavigationBarContrast', value: 'false', targetApi: '29' },
+];
+
 function colorSet(hex: string): string {
   const [red, green, blue] = [1, 3, 5].map((start) => `0x${hex.slice(start, start + 2)}`);
   const color = { 'color-space': 'srgb', components: { red, green, blue, alpha: '1.000' } };
@@ -48,12 +54,13 @@ const withAndroidLaunchColor: ConfigPlugin<string> = (config, value) => {
   });
   return withAndroidStyles(withColor, (mod) => {
     for (const name of ['AppTheme', 'Theme.App.SplashScreen']) {
-      AndroidConfig.Styles.assignStylesValue(mod.modResults, {
-        add: true,
-        parent: { name },
-        name: 'android:windowBackground',
-        value: `@color/${ANDROID_COLOR}`,
-      });
+      for (const item of ANDROID_THEME) {
+        AndroidConfig.Styles.assignStylesValue(mod.modResults, {
+          add: true,
+          parent: { name },
+          ...item,
+        });
+      }
     }
     return mod;
   });

@@ -38,6 +38,7 @@ export function checkIosProject(copy: ReleaseCopy): void {
   ]);
   assertHas(info, '>skykept<', 'The link scheme');
   assertHas(info, '>UILaunchScreen<', 'The launch colour');
+  assertHas(info, '>UIApplicationSceneManifest<', 'The scene life cycle');
 }
 
 function permissionsIn(manifest: string, blocked: boolean): string[] {
