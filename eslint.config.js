@@ -36,6 +36,15 @@ const missingFromHermes = [
   'DisplayNames',
 ].map((property) => ({ object: 'Intl', property, message: 'Hermes lacks it.' }));
 
+const staleAfterTravel = [
+  'getTimezoneOffset',
+  'getFullYear',
+  'getMonth',
+  'getDate',
+  'getDay',
+  'getHours',
+].map((property) => ({ property, message: 'Hermes keeps the zone it started in. Use the Clock.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '.cache', '.data', '.expo', 'ios', 'android', 'test-results']),
   expo,
@@ -71,7 +80,7 @@ module.exports = defineConfig([
   {
     files: ['{core,src}/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
+    rules: { 'no-restricted-properties': ['error', ...missingFromHermes, ...staleAfterTravel] },
   },
   {
     files: ['core/**'],

@@ -1,2 +1,3 @@
 export * from './calendar-dates';
 export * from './instants';
+export * from './zones';

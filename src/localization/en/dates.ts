@@ -1,4 +1,4 @@
-import { dateAt, utcMidnight } from '@skykept/core';
+import { dateInSystemZone, utcMidnight } from '@skykept/core';
 import type { DateRange, Instant, IsoDate } from '@skykept/core';
 
 // A date has no zone, so it is read as a UTC midnight and named in UTC.
@@ -50,8 +50,7 @@ export function dateSpan({ from, to }: DateRange): string {
 
 /** The date of a moment, in the phone's zone. */
 export function dateOf(instant: Instant): IsoDate {
-  const moment = new Date(instant);
-  return dateAt(moment.getTime(), -moment.getTimezoneOffset());
+  return dateInSystemZone(Date.parse(instant));
 }
 
 /** On the phone's own 12- or 24-hour clock. */

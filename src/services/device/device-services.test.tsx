@@ -1,9 +1,10 @@
 import { openURL } from 'expo-linking';
 import { getNetworkStateAsync } from 'expo-network';
 import { setItemAsync } from 'expo-secure-store';
-import { getTemperatureUnit, usesMetricSystem } from 'react-native-localize';
+import { getTemperatureUnit, getTimeZone, usesMetricSystem } from 'react-native-localize';
 
 import { supportEmail, supportUrl } from './build-settings';
+import { deviceClock } from './device-clock';
 import { deviceNetwork } from './device-network';
 import { deviceSystem } from './device-system';
 import { deviceTokenStore } from './device-token-store';
@@ -20,6 +21,7 @@ jest.mock('expo-secure-store', () => ({
 }));
 jest.mock('react-native-localize', () => ({
   getTemperatureUnit: jest.fn(),
+  getTimeZone: jest.fn(),
   usesMetricSystem: jest.fn(),
 }));
 
@@ -68,4 +70,19 @@ test.each([
 test('the token is kept for this device only', async () => {
   await deviceTokenStore.write('secret');
   expect(setItemAsync).toHaveBeenCalledWith('skykept.token', 'secret', { keychainAccessible: 1 });
+});
+
+test('the clock follows the phone into another zone, although Date does not', () => {
+  const { DateTimeFormat } = Intl;
+  const inSystemZone = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { ...options, timeZone: getTimeZone() }),
+    );
+  const offsets = ['Europe/Lisbon', 'Europe/Oslo', 'Asia/Kolkata'].map((zone) => {
+    getTimeZone.mockReturnValue(zone);
+    return deviceClock.offsetMinutes(Date.UTC(2027, 0, 7));
+  });
+  inSystemZone.mockRestore();
+  expect(offsets).toEqual([0, 60, 330]);
 });

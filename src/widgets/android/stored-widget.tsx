@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dateAt } from '@skykept/core';
+import { dateInSystemZone } from '@skykept/core';
 import type { WidgetSnapshot } from '@skykept/core';
 import type { JSX } from 'react';
 
@@ -13,8 +13,5 @@ export function storeSnapshot(snapshot: WidgetSnapshot): Promise<void> {
 export async function renderStoredWidget(): Promise<JSX.Element> {
   const stored = await AsyncStorage.getItem(SNAPSHOT_KEY);
   const snapshot: WidgetSnapshot = stored ? JSON.parse(stored) : { entries: [] };
-  const now = new Date();
-  return (
-    <TodayWidget snapshot={snapshot} today={dateAt(now.getTime(), -now.getTimezoneOffset())} />
-  );
+  return <TodayWidget snapshot={snapshot} today={dateInSystemZone(Date.now())} />;
 }
