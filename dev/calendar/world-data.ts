@@ -56,6 +56,8 @@ export interface PhoneData {
   profile: CalendarPlatform;
   /** The synced accounts that it is signed in to. */
   accounts: string[];
+  /** Its language's digits from zero to nine, if they are not 0–9. */
+  digits?: string;
   permission: Permission;
   hidden: string[];
   resyncs: number;

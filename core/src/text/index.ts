@@ -1,3 +1,4 @@
+export { asciiDigits } from './ascii-digits';
 export * from './custom/custom-fields';
 export * from './custom/limit-errors';
 export * from './custom/parse-custom-fields';

@@ -23,6 +23,11 @@ export interface Sighting {
   unwrapped?: boolean;
 }
 
+function reportedTime({ ios, data: { digits } }: Device, epochMs: number): string {
+  const time = toInstant(epochMs);
+  return ios || !digits ? time : time.replace(/\d/g, (digit) => digits.charAt(Number(digit)));
+}
+
 function reportedFields(device: Device, { event, span }: Sighting, id: string): object {
   const { ios, store } = device;
   const cancelled = ios ? 'cancelled' : 'canceled';
@@ -34,8 +39,8 @@ function reportedFields(device: Device, { event, span }: Sighting, id: string): 
     notes: event.notes,
     location: event.location,
     allDay: event.allDay,
-    startDate: toInstant(span.startMs),
-    endDate: toInstant(span.endMs),
+    startDate: reportedTime(device, span.startMs),
+    endDate: reportedTime(device, span.endMs),
     timeZone: ios && event.allDay ? undefined : 'UTC',
     status: event.cancelled ? cancelled : ios ? 'none' : null,
     recurrenceRule: event.occurrences ? { frequency: 'daily' } : null,

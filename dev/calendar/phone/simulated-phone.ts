@@ -8,7 +8,7 @@ import type { CallControls } from './call-gate';
 import { createDevice } from './device';
 import type { PermissionControls } from './permissions';
 
-export interface PhoneOptions {
+export interface PhoneOptions extends Pick<PhoneData, 'digits'> {
   profile: CalendarPlatform;
   clock: Clock;
   /** A phone of this name in a saved world carries on where it was. */
@@ -40,6 +40,7 @@ function phoneData(store: WorldStore, options: PhoneOptions): PhoneData {
     name,
     profile,
     accounts: options.accounts ?? ['google', 'exchange', ...(profile === 'ios' ? ['icloud'] : [])],
+    digits: options.digits,
     permission: 'undetermined',
     hidden: [],
     resyncs: 0,

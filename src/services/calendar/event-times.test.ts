@@ -39,3 +39,15 @@ describe.each(PROFILES)('on %s', (profile) => {
     expectOneDay(zone, date, '12:00'),
   );
 });
+
+test.each(['۰۱۲۳۴۵۶۷۸۹', '০১২৩৪৫৬৭৮৯'])(
+  'Android finds its events with times in %s',
+  async (digits) => {
+    const date = '2026-06-19';
+    const { log } = await phoneWithLog('android', { digits });
+    await log.create(date, textFor(date));
+    expect(await log.listMarked({ from: date, to: date })).toMatchObject([
+      { date, onItsDate: true },
+    ]);
+  },
+);

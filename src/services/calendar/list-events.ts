@@ -1,4 +1,4 @@
-import { DAY_MS, findMarker, utcMidnight } from '@skykept/core';
+import { DAY_MS, asciiDigits, findMarker, utcMidnight } from '@skykept/core';
 import type { DateRange, EventText, IsoDate } from '@skykept/core';
 import type { ExpoCalendar, ExpoCalendarEvent } from 'expo-calendar';
 
@@ -19,12 +19,17 @@ const ZONE_MARGIN_MS = DAY_MS;
 /** iOS cuts a longer range to four years without a word. */
 const QUERY_SPAN_MS = 365 * DAY_MS;
 
+/** Android writes its ISO times in the digits of the phone's language. */
+function momentOf(time: string | Date): number {
+  return new Date(typeof time === 'string' ? asciiDigits(time) : time).getTime();
+}
+
 export function copyEvent(device: CalendarDevice, native: ExpoCalendarEvent): ListedEvent {
   const notes = native.notes ?? '';
   const times = {
     allDay: native.allDay,
-    startMs: new Date(native.startDate).getTime(),
-    endMs: new Date(native.endDate).getTime(),
+    startMs: momentOf(native.startDate),
+    endMs: momentOf(native.endDate),
   };
   return {
     native,

@@ -37,6 +37,7 @@ test.each([
   ['low', '50 ℉', { lowC: 10 }],
   ['low', '１２', { lowC: 12 }],
   ['low', '١٢٫٥', { lowC: 12.5 }],
+  ['low', '১০.৯', { lowC: 10.9 }],
   ['precipProb', '45 %', { precipProb: 45 }],
   ['precipProb', '', { precipProb: null }],
   ['precipAmount', '0', { precipMm: 0 }],

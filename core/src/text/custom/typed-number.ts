@@ -1,3 +1,4 @@
+import { asciiDigits } from '../ascii-digits';
 import { comparable } from '../lines';
 import { toMetric } from '../units/conversions';
 import type { Unit } from '../units/conversions';
@@ -32,11 +33,10 @@ const NOT_A_NUMBER = { error: 'Enter a number, such as 12 or 4.5.' };
 
 function normalize(text: string): string {
   return (
-    comparable(text.replace(/[º˚]/g, '°').normalize('NFKC'))
+    comparable(asciiDigits(text).replace(/[º˚]/g, '°').normalize('NFKC'))
       .toLowerCase()
       .replace(/[\u2010-\u2015\u2212]/g, '-')
-      // Arabic and Persian keypads have digits and a decimal sign of their own.
-      .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+      // Arabic and Persian keypads have a decimal sign of their own.
       .replace(/\u066b/g, '.')
       .replace(/ ?([.,]) ?/g, '$1')
   );
