@@ -25,8 +25,13 @@ const CANNOT_OPEN = Platform.select({
   default: 'Skykept could not open your saved days. Free some space and try again.',
 });
 
+interface StartedApp {
+  logbook: Logbook;
+  stores: Stores;
+}
+
 /** The one place where the real adapters meet the logbook. */
-export async function startApp(): Promise<{ logbook: Logbook; stores: Stores }> {
+async function assembleApp(): Promise<StartedApp> {
   const connection = await openDatabaseAsync('skykept.db').catch((cause: unknown) => {
     throw new Failure('storage', CANNOT_OPEN, { cause });
   });
@@ -50,4 +55,15 @@ export async function startApp(): Promise<{ logbook: Logbook; stores: Stores }> 
     stores,
   );
   return { logbook, stores };
+}
+
+let started: Promise<StartedApp> | undefined;
+
+/** Android mounts the screens again in a living process, where two logbooks would race. */
+export function startApp(): Promise<StartedApp> {
+  started ??= assembleApp().catch((error: unknown) => {
+    started = undefined;
+    throw error;
+  });
+  return started;
 }
