@@ -61,9 +61,11 @@ export interface DayListActions {
   listMonths(): Promise<string[]>;
 }
 
-/** All but `find` need an entitlement, and reject with a `subscription` Failure without one. */
+/** All but the first two need an entitlement, and reject with a `subscription` Failure without one. */
 export interface DayActions {
   find(date: IsoDate): Promise<DayRecord | null>;
+  /** Whether deleting the day could take with it words typed in a calendar app. */
+  mayHoldOutsideText(date: IsoDate): Promise<boolean>;
   /** `opened` is the day as the sheet showed it, so a note that arrived since is not overwritten. */
   save(opened: DayRecord, edit: DayEdit): Promise<SaveOutcome>;
   remove(date: IsoDate): Promise<void>;

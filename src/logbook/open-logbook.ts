@@ -6,6 +6,7 @@ import { factTable } from '@/services/database/fact-table';
 import type { Entitlement } from '@/services/entitlement-service';
 
 import { chooseCalendar, findLog } from './calendar/choose-calendar';
+import { mayHoldOutsideText } from './calendar/may-hold-outside-text';
 import type { Context, LogbookServices } from './context';
 import { firstPage, loadEarlier, loadLater, reloadDays, showMonth } from './day-list';
 import { addEarlierDays, addMissingDays } from './days/add-days';
@@ -75,6 +76,7 @@ function createLogbook(context: Context): Logbook {
     },
     days: {
       find: reading(findDay),
+      mayHoldOutsideText: reading(mayHoldOutsideText),
       save: paid(saveDay),
       remove: paid(removeDay),
       add: paid(addMissingDays),

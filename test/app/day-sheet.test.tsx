@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
 
 import { app, day, gate, PLACES } from './support/app';
 
@@ -81,4 +81,41 @@ test('a move that fails after its sheet was closed is still reported', async () 
 
   expect(screen.getByText(/The day keeps its place and weather/)).toBeOnTheScreen();
   expect(app.row(day(0))).toHaveAccessibleName(/in Lisbon: .* Has a note\.$/);
+});
+
+test('deleting asks first when words were typed into the event in a calendar app', async () => {
+  await app.openAfter(0, '/day/today');
+  const { key, notes } = app.event(day(0));
+  app.world.editEvent(key, { notes: `Saw a heron\n${notes}` });
+  await app.tap('Delete');
+  expect(app.event(day(0)).notes).toContain('Saw a heron');
+
+  await app.tap('Delete day');
+  expect(app.eventsFor(day(0))).toEqual([]);
+});
+
+test('the note is scrolled into view when its keyboard shrinks the sheet', async () => {
+  await app.openAfter(0, '/day/today');
+  const note = screen.getByLabelText('Note');
+  const body = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+  body.instance.scrollToEnd.mockClear();
+
+  body.props.onLayout();
+  expect(body.instance.scrollToEnd).not.toHaveBeenCalled();
+  await app.after(() => fireEvent(note, 'focus'));
+  body.props.onLayout();
+  expect(body.instance.scrollToEnd).toHaveBeenCalled();
+});
+
+test('a screen reader is told why a save failed', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  app.weather.script({ place: PLACES.oslo }, { fail: 502 });
+  await app.openAfter(0, '/day/today');
+  await app.tap('Search new…');
+  await app.search('Oslo');
+  await app.tap('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining('The day keeps its place and weather'),
+  );
 });

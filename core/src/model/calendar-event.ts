@@ -14,3 +14,10 @@ export interface PlacedEvent {
   lastDay: IsoDate;
   durationMs: number;
 }
+
+/** The name of the calendar that the app offers to make. */
+export const WEATHER_CALENDAR = 'Weather';
+
+export function isNamedWeather({ title }: { title: string }): boolean {
+  return title.trim().toLowerCase() === WEATHER_CALENDAR.toLowerCase();
+}

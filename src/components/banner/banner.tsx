@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text/app-text';
 import { Icon } from '@/components/icon/icon';
 import { Touchable } from '@/components/touchable/touchable';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { styles } from './banner.styles';
 
@@ -16,8 +17,9 @@ interface Props {
 
 /** Trouble that lasts, and the way out of it. */
 export function Banner({ title, detail, tone = 'warning', action }: Props): ReactElement {
+  useAnnouncement(tone === 'accent' ? null : (title ?? detail));
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.banner}>
+    <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.banner}>
       <Icon name="alert" tone={tone} />
       <View style={styles.words}>
         {title ? (

@@ -1,3 +1,4 @@
+import { isNamedWeather } from '@skykept/core';
 import { useCallback } from 'react';
 import type { ReactElement } from 'react';
 
@@ -61,7 +62,7 @@ export function CalendarList({ busyWith, onPick, onCreate }: Props): ReactElemen
       {(calendars) => (
         <>
           {calendars.length === 0 && <Hint>{words.noneWritable}</Hint>}
-          {!calendars.some(({ title }) => title === words.ownName) && (
+          {!calendars.some(isNamedWeather) && (
             <RowGroup>
               <ActionRow
                 icon="plus"

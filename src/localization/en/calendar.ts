@@ -15,7 +15,6 @@ export const calendar = {
   goneTitle: 'Your calendar was deleted',
   goneDetail: 'Your days are safe. Choose another, and they are written again.',
   troubleTitle: 'Your calendar is not up to date',
-  ownName: 'Weather',
   create: 'Create “Weather”',
   createDetail: 'A new calendar just for Skykept',
   noneWritable: 'This phone has no calendar that Skykept can write to yet.',

@@ -54,7 +54,7 @@ export const daySheet = {
   delete: 'Delete',
   deleted: 'Day deleted',
   deleteTitle: 'Delete this day?',
-  deleteDetail: 'What you entered for it is deleted too, with its calendar event.',
+  deleteDetail: 'Its event is deleted too, with anything you entered here or in your calendar.',
   deleteConfirm: 'Delete day',
   discardTitle: 'Discard your changes?',
   discardDetail: 'They have not been saved.',

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner/banner';
@@ -24,11 +25,13 @@ export function DaySheet(props: EditorProps): ReactElement {
   const entitlement = useStore('subscription', (state) => state.entitlement);
   const editor = useDayEditor(props);
   const { draft, route } = editor;
+  const [typingNote, setTypingNote] = useState(false);
 
   return (
     <Sheet
       tall
       steady
+      endInView={typingNote}
       {...dayHeading(day.date, today)}
       onClose={route.close}
       footer={<DayActions day={day} editor={editor} />}
@@ -52,6 +55,8 @@ export function DaySheet(props: EditorProps): ReactElement {
           value={draft.userNote}
           error={editor.reading.errors.note}
           focusRequest={editor.focusRequestFor('note')}
+          onFocus={() => setTypingNote(true)}
+          onBlur={() => setTypingNote(false)}
           onChangeText={(userNote) => editor.change({ userNote })}
         />
       </Section>

@@ -84,7 +84,9 @@ export function useDayEditor({ day, editing, setEditing, onStored }: EditorProps
   async function store(): Promise<void> {
     const { record, unfetched } = await days.save(opened, reading.edit);
     if (unfetched) {
-      setEditing({ opened: record, units, draft: draftOf(record, units) });
+      // The place and trip stay picked, so that Save tries them again.
+      const { place, trip } = draft;
+      setEditing({ opened: record, units, draft: { ...draftOf(record, units), place, trip } });
       onStored();
       return report(words.unfetched(unfetched));
     }

@@ -1,3 +1,5 @@
+import { WEATHER_CALENDAR, isNamedWeather } from '@skykept/core';
+
 import type { CalendarDevice, CalendarModule } from './calendar-device';
 import { calendarFailure } from './calendar-failure';
 import type { CalendarInfo } from './calendar-service';
@@ -5,7 +7,7 @@ import { listCalendars } from './list-calendars';
 
 type CalendarDetails = NonNullable<Parameters<CalendarModule['createCalendar']>[0]>;
 
-const WEATHER = { title: 'Weather', color: '#6B58FF' };
+const WEATHER = { title: WEATHER_CALENDAR, color: '#6B58FF' };
 const LOCAL_ACCOUNT = 'Skykept';
 
 /** iCloud takes a new calendar and Google does not, yet both are `caldav` and can be renamed. */
@@ -34,10 +36,6 @@ function androidAttempt(module: CalendarModule): CalendarDetails {
     allowedAvailabilities: [module.Availability.BUSY, module.Availability.FREE],
     allowedAttendeeTypes: [module.AttendeeType.NONE],
   };
-}
-
-function isNamedWeather({ title }: CalendarInfo): boolean {
-  return title.trim().toLowerCase() === WEATHER.title.toLowerCase();
 }
 
 export async function findOrCreateWeatherCalendar(device: CalendarDevice): Promise<CalendarInfo> {
