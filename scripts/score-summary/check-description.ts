@@ -27,7 +27,7 @@ const WEATHER: [RegExp, HourTest][] = [
   [/thunder|storm/, shows('thunderstorm')],
   [/snow|flurries/, shows('snow')],
   [/sleet|freezing/, shows('sleet')],
-  [/rain|showers?/, isWet],
+  [/(?<!freezing )rain|showers?/, isWet],
   [/drizzle/, shows('drizzle')],
   [/fog|mist/, shows('fog')],
   [/sun(?:ny)?/, ({ icon }) => icon === 'clear' || icon === 'mostly-clear'],
@@ -103,7 +103,7 @@ export function dutiesOf(hours: WeatherHour[]): { name: string; words: RegExp }[
     { name: 'thunder', words: /thunder/, due: hours.some(shows('thunderstorm')) },
     { name: 'snow', words: /snow/, due: hours.some(shows('snow')) },
     { name: 'sleet', words: /sleet|freezing/, due: hours.some(shows('sleet')) },
-    { name: 'rain', words: /rain|drizzle|shower|thunder/, due: reachesOneMm(liquid) },
+    { name: 'rain', words: /(?<!freezing )rain|drizzle|shower|thunder/, due: reachesOneMm(liquid) },
     {
       name: 'precipitation',
       words: /rain|drizzle|shower|thunder|snow|sleet/,
@@ -116,7 +116,7 @@ export function checkDescription(description: string, hours: WeatherHour[]): Mis
   // "Morning snow, then more in the evening" claims snow twice.
   const text = description
     .toLowerCase()
-    .replace(/(thunder|snow|sleet|rain|shower|drizzle|fog)(.*)\bmore\b/, '$1$2$1');
+    .replace(/(thunder|snow|sleet|freezing|rain|shower|drizzle|fog)(.*)\bmore\b/, '$1$2$1');
   const claims = text.split(', ').flatMap(splitClaims);
   const messages: Record<Miss['kind'], (string | false)[]> = {
     untold: dutiesOf(hours).map(({ name, words }) => !words.test(text) && `${name} is not named`),

@@ -16,10 +16,6 @@ export type Condition = (typeof CONDITIONS)[number];
 const NIGHT = '-night';
 const WITH_SUN: readonly Condition[] = ['clear', 'mostly-clear', 'partly-cloudy', 'drizzle'];
 
-function severityOf(condition: Condition): number {
-  return CONDITIONS.indexOf(condition);
-}
-
 /** An hour's icon. Unknown daylight counts as day. */
 export function iconOf(condition: Condition, isDay: boolean | null): string {
   return isDay === false && WITH_SUN.includes(condition) ? condition + NIGHT : condition;

@@ -17,6 +17,8 @@ test.each([
   ['cccccc cccccc cccccc ......', 'Cloudy, clearing in the evening'],
   ['cccccc cccccc ...... cccccc', 'Cloudy, with a sunny afternoon'],
   ['cccccc FFFF.. ...... ......', 'Morning fog, then sunny'],
+  ['FFFFFF FFFFFF ...T.. ......', 'Morning fog, then sunny, with an afternoon thunderstorm'],
+  ['FFFFFF FFF... ...TTT RRRccc', 'Morning fog, afternoon thunder, then evening rain'],
   ['cccccc cccccc ccRTRc cccccc', 'Cloudy, with a thunderstorm in the afternoon'],
   ['cccccd RRRRdd RRRRRR ddRRRc', 'Rain all day'],
   ['cRRRRR dccccc cccccc cccccc', 'Overnight rain, then cloudy'],
@@ -81,6 +83,12 @@ describe('amounts that disagree with their icons', () => {
     expect(describeSketch(sketch, amounts({ 17: 20, 19: 20 }))).toContain('heavy rain');
     expect(describeSketch(sketch, amounts({ 17: 0.5, 19: 40 }))).not.toContain('heavy');
   });
+});
+
+test('the sleet icon in a frost is freezing rain', () => {
+  expect(describeSketch('cccccc cZZccc cccccc cccccc', () => ({ tempC: -2 }))).toBe(
+    'Freezing rain in the morning, then cloudy',
+  );
 });
 
 test('"Sunny" needs daylight', () => {

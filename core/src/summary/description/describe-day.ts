@@ -41,12 +41,12 @@ function listKinds(spells: Spell[]): string {
 /** The fullest telling of the day that fits on one line. */
 export function describeDay(hours: Hour[]): string {
   const daytime = splitIntoSegments(hours).flatMap((segment) => segment.hours);
-  const { all, notable, essential } = findSpells(hours);
+  const { all, notable, fewer, essential } = findSpells(hours);
   const attempts: [Spell[], Style[]][] = [
     [all, WITH_SKY],
     [notable, [...WITH_SKY, ...WITHOUT_SKY]],
     [oneOfEachKind(notable), [...WITH_SKY, ...WITHOUT_SKY]],
-    [essential, WITHOUT_SKY],
+    ...fewer.map((spells): [Spell[], Style[]] => [spells, WITHOUT_SKY]),
     [oneOfEachKind(essential), WITHOUT_SKY],
   ];
   for (const [spells, styles] of attempts) {
@@ -55,6 +55,8 @@ export function describeDay(hours: Hour[]): string {
       if (text && text.length <= LONGEST_DESCRIPTION) return text;
     }
   }
-  const listed = listKinds(notable);
-  return listed.length > LONGEST_DESCRIPTION ? listKinds(essential) : listed || NOTHING_KNOWN;
+  // A list is only too long when it holds snow or sleet, which cover wintry showers.
+  const barest = essential.filter(({ kind }) => kind !== 'wintry');
+  const lists = [notable, essential, barest].map(listKinds);
+  return lists.find(({ length }) => length <= LONGEST_DESCRIPTION) || NOTHING_KNOWN;
 }

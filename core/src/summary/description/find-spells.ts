@@ -11,6 +11,8 @@ export interface DaySpells {
   all: Spell[];
   /** Without passing fog and traces of drizzle. */
   notable: Spell[];
+  /** The notable spells less one more each time, the least wet and shortest going first. */
+  fewer: Spell[][];
   /** What a description may never leave out. */
   essential: Spell[];
 }
@@ -92,9 +94,15 @@ export function findSpells(hours: Hour[]): DaySpells {
     isEssential(spell) || rain.includes(spell) || decidesAnEmoji(spell, hours);
   const pick = (test: (spell: Spell) => boolean): Spell[] =>
     inOrder(joinSpells(spells.filter(test), inAdjoiningParts).map(trimSpell));
+  const optional = spells
+    .filter((spell) => isNotable(spell) && !isEssential(spell))
+    .sort((a, b) => amountOf(a.wet) - amountOf(b.wet) || a.hours.length - b.hours.length);
   return {
     all: pick((spell) => isNotable(spell) || lingers(spell)),
     notable: pick(isNotable),
+    fewer: optional.map((_, gone) =>
+      pick((spell) => isEssential(spell) || optional.indexOf(spell) > gone),
+    ),
     essential: pick(isEssential),
   };
 }

@@ -13,6 +13,8 @@ export type Wording = 'full' | 'short' | 'terse';
 /** Millimetres of water. Snow lies about ten times as deep. */
 const HEAVY = { rain: { hourly: 4, total: 30 }, snow: { hourly: 1.5, total: 15 } };
 const LONGEST_SINGLE_STORM_HOURS = 3;
+/** Nouns that read badly straight after "morning". */
+const QUALIFIED = /^(?:light|heavy|freezing|wintry) /;
 
 function isHeavy(spell: Spell): boolean {
   if (spell.kind !== 'rain' && spell.kind !== 'snow') return false;
@@ -25,7 +27,8 @@ function isHeavy(spell: Spell): boolean {
 
 export function nounOf(spell: Spell, wording: Wording): SpellNoun {
   const { kind, hours, wet } = spell;
-  if (kind === 'fog' || kind === 'sleet') return kind;
+  if (kind === 'fog') return kind;
+  if (kind === 'sleet') return hours.some(({ tempC }) => tempC <= 0) ? 'freezing rain' : kind;
   if (kind === 'wintry') return 'wintry showers';
   if (kind === 'thunder') {
     if (wording === 'terse') return 'thunder';
@@ -110,7 +113,7 @@ export function spellClauses(spells: Spell[], wording: Wording, openDay: boolean
     if (together[0] !== spell) return [];
     const leaning = together.length === 1 && leaningClause(spell, spells, wording);
     if (leaning) return leaning;
-    const leads = openDay && partsOf(spell).length === 1 && !STRENGTH.test(nounOf(spell, wording));
+    const leads = openDay && partsOf(spell).length === 1 && !QUALIFIED.test(nounOf(spell, wording));
     const own = wording === 'full' && leads ? 'short' : wording;
     const nouns = listOf(together.map((other) => nounOf(other, own)));
     return {

@@ -48,7 +48,9 @@ export function trimSpell(spell: Spell): Spell {
     const atEdge = index === 0 || index === parts.length - 1;
     return !atEdge || hours.length > 1 || amountIn(spell, part) > amountOf(spell.wet) / 4;
   });
-  return { ...spell, hours: kept.flatMap(({ hours }) => hours) };
+  // Fog that lifts before noon is "morning fog", whenever it formed.
+  const isMorningFog = spell.kind === 'fog' && kept.at(-1)?.part === 'morning';
+  return { ...spell, hours: kept.slice(isMorningFog ? -1 : 0).flatMap(({ hours }) => hours) };
 }
 
 /** Words for when a spell was, where naming its parts would be clumsy or would overstate it. */

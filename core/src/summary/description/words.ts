@@ -33,6 +33,7 @@ export const SPELL_NOUNS = [
   'heavy rain',
   'wintry showers',
   'sleet',
+  'freezing rain',
   'light snow',
   'snow',
   'heavy snow',
