@@ -104,3 +104,17 @@ test('the longest note fits in a body and a page, whatever its characters', asyn
   await phone.putDay('2027-01-07', { userNote });
   expect((await phone.sync()).days).toMatchObject([{ userNote }]);
 });
+
+test('a field that is left out is said to be missing, and a wrong one is not', async () => {
+  const { phone } = await start();
+  const errorWith = async (userNote) =>
+    (await phone.send('PUT', DAY, aDay({ userNote }))).body.error;
+  expect(await errorWith(undefined)).toMatch(/^userNote .* It is missing\.$/);
+  expect(await errorWith(7)).not.toContain('missing');
+});
+
+test('a location’s id is the same in either letter case', async () => {
+  const { phone } = await start();
+  await phone.send('PUT', `/locations/${oslo.id.toUpperCase()}`, oslo);
+  expect((await phone.sync()).locations).toMatchObject([{ id: oslo.id }]);
+});

@@ -106,7 +106,13 @@ test('logs hold no token, code, note, coordinates or search text, even on errors
     { route: '/link', status: 400 },
     { route: '/days/:date', status: 200 },
     { route: '/days/:date', status: 400 },
-    { status: 502, err: { message: 'The weather engine answered with status 400.' } },
+    {
+      status: 502,
+      err: {
+        message: 'The weather engine answered with status 400.',
+        cause: { endpoint: 'forecast', reason: 'Given: #.#' },
+      },
+    },
     { route: '/geocode', status: 200 },
     { status: 500, err: { type: 'TypeError', frames: expect.any(Array) } },
     { route: null, status: 404 },

@@ -88,6 +88,12 @@ test('leaving gives a new, empty log, voids the leaver’s codes and leaves the 
   expect(await phone.sync()).toMatchObject({ days: [{ userNote: 'phone' }], devices: 1 });
 });
 
+test('a device that is alone keeps its log when it leaves', async () => {
+  const { phone } = await twoDevices();
+  expect((await phone.send('DELETE', '/link')).status).toBe(200);
+  expect(await notesOf(phone)).toEqual(['phone']);
+});
+
 test('a log that no device holds is erased after a day, and no other', async () => {
   const { phone, tablet, clock, backend, rowsOf } = await twoDevices();
   await tablet.link(await phone.linkCode());

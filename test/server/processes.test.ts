@@ -103,6 +103,24 @@ test('SIGTERM lets a request under way finish, then the process exits cleanly', 
   expect(server.output()).toContain('Stopped.');
 });
 
+test('a signal sent to `npm run server` reaches the server', async () => {
+  const npm = startProcess({ DATABASE_URL: ':memory:' }, [
+    'npm',
+    'run',
+    '--no-update-notifier',
+    'server',
+  ]);
+  await npm.listening;
+  await npm.stop('SIGTERM');
+  expect(npm.output()).toContain('Stopped.');
+});
+
+test('a database that cannot be opened is named', async () => {
+  const server = startProcess({ DATABASE_URL: newFolder() });
+  expect(await server.exited).toBe(1);
+  expect(server.output()).toContain('DATABASE_URL cannot be opened');
+});
+
 test('a bad setting or a busy port stops the server with one line', async () => {
   const { backend } = await start();
   const badSetting = startProcess({ WEATHER_HISTORY_DAYS: 'two years' });

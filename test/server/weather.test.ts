@@ -192,6 +192,12 @@ describe('an engine failure is a 502', () => {
   });
 });
 
+test('an hour with an impossible temperature is left out', async () => {
+  const { phone, engine } = await startWithEngine();
+  engine.set('forecast', { values: (at) => ({ temperature_2m: utcHour(at) === 9 ? 999 : 5 }) });
+  expect((await phone.weather(lisbon, TODAY)).body).toMatchObject(Array(23).fill({ tempC: 5 }));
+});
+
 test('with no engine the server says so, and makes no weather up', async () => {
   const lines = [];
   const { phone } = await start({ weatherSource: 'engine', onLog: (line) => lines.push(line) });

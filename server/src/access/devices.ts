@@ -39,12 +39,13 @@ export async function moveDevice(
   await manager.update(Logs, { id: device.logId }, { leftAt: at });
 }
 
-/** Moves the device to a new, empty log. The codes that it showed stop working. */
+/** Moves the device to a new, empty log, unless it is alone in its own. The codes that it showed stop working. */
 export function leaveLog({ database, now }: Context, tokenHash: string): Promise<void> {
   return database.write(async (manager) => {
     const lock = database.rowLock;
     const device = await manager.findOneOrFail(Devices, { where: { tokenHash }, lock });
     await manager.delete(LinkCodes, { tokenHash });
+    if ((await manager.countBy(Devices, { logId: device.logId })) === 1) return;
     await moveDevice(manager, device, await createLog(manager), now());
   });
 }

@@ -21,7 +21,9 @@ export function connect(url: string): Promise<Database> {
 
 /** Connects and migrates, in one transaction. Processes that start together take turns. */
 export async function openDatabase(url: string): Promise<Database> {
-  const database = await connect(url);
+  const database = await connect(url).catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`DATABASE_URL cannot be opened: ${cause.message || cause.code}`, { cause });
+  });
   try {
     await database.writeAlone(migrate);
     return database;

@@ -6,7 +6,7 @@ import { Refusal } from './refusal';
 
 /** A library's message may quote a note or a search, so only its kind and origin are kept. */
 function describeError(error: Error & { code?: string }): object {
-  if (error instanceof Refusal) return { message: error.message };
+  if (error instanceof Refusal) return { message: error.message, cause: error.cause };
   const frames = error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).*/gm);
   return { type: error.name, code: error.code, frames };
 }

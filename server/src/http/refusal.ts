@@ -1,4 +1,4 @@
-/** An error that becomes the reply. Its sentence is also logged, so it never quotes the request. */
+/** An error that becomes the reply. Its sentence and cause are logged, so neither quotes the request. */
 export class Refusal extends Error {
   readonly status: number;
   /** Further fields of the reply. */

@@ -12,16 +12,18 @@ export const instant = z.iso
   .transform((text) => toInstant(Date.parse(text)))
   .refine((text) => /^\d/.test(text), 'must lie in the years 0 to 9999');
 
-/** One sentence for each bad field, starting with its name. */
+function explain(issue: z.core.$ZodIssue): string {
+  const missing = 'input' in issue && issue.input === undefined ? ' It is missing.' : '';
+  return `${issue.path.join('.') || 'The body'} ${issue.message}.${missing}`;
+}
+
+/** A sentence for each bad field, starting with its name. */
 export function explainIssues({ issues }: z.ZodError): string {
-  return issues
-    .slice(0, MOST_ISSUES_SHOWN)
-    .map(({ path, message }) => `${path.join('.') || 'The body'} ${message}.`)
-    .join(' ');
+  return issues.slice(0, MOST_ISSUES_SHOWN).map(explain).join(' ');
 }
 
 export function validate<Valid>(schema: z.ZodType<Valid>, input: unknown): Valid {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { reportInput: true });
   if (!result.success) throw new Refusal(400, explainIssues(result.error));
   return result.data;
 }

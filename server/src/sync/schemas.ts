@@ -19,7 +19,7 @@ const LONGEST_EMOJI = 64;
 /** Far above what the forms allow, since text read back from a calendar event is kept too. */
 const LONGEST_LINE = 2_000;
 
-const uuid = z.guid('must be a UUID');
+const uuid = z.guid('must be a UUID').toLowerCase();
 const temperature = numberFrom(LIMITS.minTempC, LIMITS.maxTempC);
 const amount = z.number('must be a number, 0 or more').min(0);
 const emoji = filledText(LONGEST_EMOJI);

@@ -12,8 +12,8 @@ const BRIEF_CACHE_MS = 10 * MINUTE_MS;
 /** No model that the engine serves by the hour looks further. */
 const FORECAST_REACH_MS = 17 * DAY_MS;
 
-function endpointAt(url: string | undefined, model: string): Endpoint[] {
-  return url ? [{ url, model }] : [];
+function endpointAt(name: Endpoint['name'], url: string | undefined, model: string): Endpoint[] {
+  return url ? [{ name, url, model }] : [];
 }
 
 /** A forecast must not outlive its day: the phone takes the first reply after that as the record. */
@@ -28,8 +28,16 @@ export function createEngineSource(
   cache: DayCache = createDayCache(context),
 ): WeatherSource {
   const { settings, gazetteer, logger, now } = context;
-  const forecast = endpointAt(settings.WEATHER_FORECAST_URL, settings.WEATHER_FORECAST_MODEL);
-  const archive = endpointAt(settings.WEATHER_ARCHIVE_URL, settings.WEATHER_ARCHIVE_MODEL);
+  const forecast = endpointAt(
+    'forecast',
+    settings.WEATHER_FORECAST_URL,
+    settings.WEATHER_FORECAST_MODEL,
+  );
+  const archive = endpointAt(
+    'archive',
+    settings.WEATHER_ARCHIVE_URL,
+    settings.WEATHER_ARCHIVE_MODEL,
+  );
   if (forecast.length === 0) {
     logger.warn('WEATHER_FORECAST_URL is not set, so /weather answers 503.');
     return () => Promise.reject(new Refusal(503, 'This server has no weather engine set up.'));

@@ -4,6 +4,7 @@ import { Refusal } from '../../http/refusal';
 import type { PlaceDate } from '../weather-source';
 
 export interface Endpoint {
+  name: 'forecast' | 'archive';
   url: string;
   model: string;
 }
@@ -25,10 +26,11 @@ const hourlyReply = z.object({
     .refine((hourly) => Object.values(hourly).every(({ length }) => length === hourly.time.length)),
 });
 
+const errorReply = z.object({ reason: z.string() }).catch({ reason: '' });
+
 /** The two 400s that speak of the data. Any other is a fault in the request or the engine. */
-const noDataReply = z.object({
-  reason: z.string().regex(/out of allowed range|no data is available/i),
-});
+const NO_DATA = /out of allowed range|no data is available/i;
+const LONGEST_LOGGED_REASON = 300;
 
 export type Variable = keyof typeof variables.shape;
 
@@ -57,16 +59,25 @@ export async function fetchReadings(
   wanted: PlaceDate,
   signal: AbortSignal,
 ): Promise<Readings> {
-  const failure = (what: string): Refusal =>
-    new Refusal(502, `The weather engine ${signal.aborted ? 'took too long' : what}.`);
+  function failure(what: string, reason: string = ''): Refusal {
+    const refusal = new Refusal(
+      502,
+      `The weather engine ${signal.aborted ? 'took too long' : what}.`,
+    );
+    // The engine may quote the coordinates or the date.
+    const withoutNumbers = reason.slice(0, LONGEST_LOGGED_REASON).replace(/\b\d+/g, '#');
+    refusal.cause = { endpoint: endpoint.name, reason: withoutNumbers };
+    return refusal;
+  }
 
   const response = await fetch(addressOf(endpoint, wanted), { signal, redirect: 'manual' }).catch(
     () => Promise.reject(failure('could not be reached')),
   );
   // The engine sends its status before it reads any data, so even a 200 may not hold JSON.
   const body: unknown = await response.json().catch(() => null);
-  if (response.status === 400 && noDataReply.safeParse(body).success) return () => null;
-  if (!response.ok) throw failure(`answered with status ${response.status}`);
+  const { reason } = errorReply.parse(body);
+  if (response.status === 400 && NO_DATA.test(reason)) return () => null;
+  if (!response.ok) throw failure(`answered with status ${response.status}`, reason);
 
   const hourly = hourlyReply.safeParse(body).data?.hourly;
   if (!hourly) throw failure('sent a reply that cannot be read');

@@ -1,4 +1,4 @@
-import { HOUR_MS, iconOf } from '@skykept/core';
+import { HOUR_MS, LIMITS, iconOf } from '@skykept/core';
 import type { WeatherHour } from '@skykept/core';
 import type { LocalHour } from '../local-day';
 import type { PlaceDate } from '../weather-source';
@@ -20,7 +20,7 @@ export interface EngineDay {
 function findHour(readings: Readings, { epochMs, time }: LocalHour): FoundHour | null {
   // Daylight and chance are filled in even where the engine has no weather.
   const tempC = readings('temperature_2m', epochMs);
-  if (tempC === null) return null;
+  if (tempC === null || tempC < LIMITS.minTempC || tempC > LIMITS.maxTempC) return null;
 
   const code = readings('weather_code', epochMs);
   const condition = code === null ? null : conditionOfWmo(code);
