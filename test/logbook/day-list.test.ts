@@ -1,6 +1,6 @@
 import { PLACES } from '@test/support/backend';
 import { fillLog } from '@test/support/phone-log';
-import { createScene, day } from '@test/support/phone-scene';
+import { createScene, day, typedWeather } from '@test/support/phone-scene';
 
 let scene, phone;
 beforeEach(async () => {
@@ -39,14 +39,16 @@ test('a jump to a month loads that month, and pages forward to today', async () 
 test('new units rewrite the loaded rows’ events, and older ones when they are loaded', async () => {
   await fillLog(phone, 40);
   await phone.settle();
-  const titles = () => [day(-5), day(-35)].map((date) => scene.eventsFor(date)[0].title);
-  const before = titles();
-  await phone.logbook.settings.change({ tempUnit: 'F' });
+  for (const date of [day(-5), day(-35)])
+    await phone.edit(date, { values: { ...typedWeather(), precipMm: 5 } });
+  const notes = () => [day(-5), day(-35)].map((date) => scene.eventsFor(date)[0].notes);
+  const before = notes();
+  await phone.logbook.settings.change({ precipUnit: 'in' });
   await phone.settle();
-  expect(titles().map((title, index) => title !== before[index])).toEqual([true, false]);
+  expect(notes().map((text, index) => text !== before[index])).toEqual([true, false]);
   await phone.logbook.list.loadEarlier();
   await phone.logbook.idle();
-  expect(titles()[1]).not.toBe(before[1]);
+  expect(notes()[1]).not.toBe(before[1]);
 });
 
 test('first rows wait for neither the network nor the calendar', async () => {

@@ -56,6 +56,31 @@ describe.each(['ios', 'android'])('on %s', (profile) => {
     expect(phone.stores.settings.get().settings.tempUnit).toBe('F');
   });
 
+  test('a change of temperature unit reaches old events, so they are read back right', async () => {
+    await fillLog(first, 80);
+    await first.launch();
+    await first.settle();
+    await first.logbook.settings.change({ tempUnit: 'F' });
+    await first.logbook.idle();
+    const phone = await scene.newPhone({ profile });
+    await phone.logbook.calendar.authorize();
+    await phone.chooseCalendar(scene.logCalendar, 'F');
+    await phone.logbook.idle();
+    const { highC } = (await first.day(day(-70))).weather;
+    expect((await phone.day(day(-70))).weather.highC).toBeCloseTo(highC, 0);
+  });
+
+  test.each([
+    ['spent away', { place: PLACES.oslo, showLocation: true }],
+    ['corrected', { values: { ...typedWeather(), description: 'Sandstorm' } }],
+  ])('after a reinstall, a today that was %s stays as it is', async (_name, edit) => {
+    await first.edit(day(0), edit);
+    const before = scene.world.events();
+    const phone = await scene.onboard({ profile });
+    expect(scene.world.events()).toEqual(before);
+    expect(await phone.day(day(0))).toMatchObject({ source: 'custom', userNote: 'Dentist' });
+  });
+
   test('a day read back gives way to the real record, and keeps a note added to it', async () => {
     const phone = await scene.onboard({ profile });
     await phone.edit(day(-2), { userNote: 'Remembered' });
@@ -80,6 +105,19 @@ describe.each(['ios', 'android'])('on %s', (profile) => {
       placeName: 'Oslo',
       userNote: 'Skis\n\nand soup\nbirthday',
     });
+  });
+
+  test.each([
+    ['Oslo', 'oslo', ''],
+    ['Oslo', 'rome', ''],
+    ['Oslo birthday', 'oslo', '\nbirthday'],
+    ['Oslo birthday', 'rome', '\nOslo birthday'],
+  ])('a day read back in “%s” and moved to %s adds %j to its note', async (name, town, added) => {
+    const [event] = scene.eventsFor(day(-1));
+    scene.world.editEvent(event.key, { title: event.title.replace('Oslo', name) });
+    const phone = await scene.onboard({ profile });
+    await phone.edit(day(-1), { place: PLACES[town] });
+    expect((await phone.day(day(-1))).userNote).toBe(`Skis\n\nand soup${added}`);
   });
 
   test('events from more than four years back are read, across a long pause', async () => {

@@ -29,7 +29,7 @@ export const settings = {
   includeWind: 'Include wind',
   includeWindDetail: 'The strongest gust, on breezy days',
   rewriteDetail:
-    'Recent events follow these settings at once. Older ones do when you load their days.',
+    'Recent events follow these switches at once. Older ones do when you load their days.',
   help: 'Help',
   support: 'Support',
   supportDetail: 'Write to us',

@@ -40,6 +40,7 @@ async function readPlanningFacts(
     ...(await readTextFacts(context, sql)),
     today: localDate(context.clock),
     foundUnit,
+    homeName: context.stores.settings.get().defaultLocation?.name ?? null,
     calendarId,
     // Unlisted, a stored id may have been renumbered, or its event tidied away by another phone.
     trustsAbsence: (link) =>

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, spanOf } from '@skykept/core';
+import { ALL_DATES, addDays, daysBetween, spanOf } from '@skykept/core';
 import type { IsoDate } from '@skykept/core';
 
 import { localDate } from '@/services/clock';
@@ -72,6 +72,16 @@ async function writeDueEvents(context: Context): Promise<void> {
   if (trouble !== null) stores.calendar.update({ trouble });
 }
 
+/** Titles name no unit, so a log left in two units could not be read back after a reinstall. */
+async function followTempUnit({ database, stores }: Context): Promise<void> {
+  const { tempUnit } = stores.settings.get().settings;
+  if ((await database.read((sql) => factTable.get(sql, 'titleUnit'))) === tempUnit) return;
+  await database.write(async (sql) => {
+    await factTable.set(sql, 'titleUnit', tempUnit);
+    await dayTable.markEventsDue(sql, ALL_DATES);
+  });
+}
+
 function canWrite({ stores }: Context): boolean {
   const { access, chosen, gone } = stores.calendar.get();
   return (access ?? 'granted') === 'granted' && chosen !== null && !gone;
@@ -82,6 +92,7 @@ export async function alignCalendar(context: Context): Promise<void> {
   if (!canWrite(context)) return;
   await readBackLog(context);
   for (const left of (await readChoice(context))?.leaving ?? []) await leaveCalendar(context, left);
+  await followTempUnit(context);
   await writeDueEvents(context);
 }
 

@@ -7,7 +7,7 @@ import {
   sameContent,
   sameEventText,
 } from '@skykept/core';
-import type { Day, EventText, IsoDate, TempUnit } from '@skykept/core';
+import type { Day, EventText, IsoDate } from '@skykept/core';
 
 import type { MarkedEvent } from '@/services/calendar/calendar-service';
 import { withNewWeather, withVersion } from '@/services/database/day-row';
@@ -18,10 +18,9 @@ import type { EventLink } from '@/services/database/event-link-table';
 import { eventTextOf, keepOutsideText, linesOf } from './outside-text';
 import type { TextFacts } from './outside-text';
 import { readBackDay } from './read-back-day';
+import type { ReadingFacts } from './read-back-day';
 
-export interface PlanningFacts extends TextFacts {
-  today: IsoDate;
-  foundUnit: TempUnit;
+export interface PlanningFacts extends TextFacts, ReadingFacts {
   calendarId: string;
   /** Whether finding no event for this link shows that there is none. */
   trustsAbsence(link: EventLink | undefined): boolean;
@@ -121,12 +120,9 @@ export function planEvent(
 
   const unrecorded = !row || (isPlaceholder(row.version) && !storedLink);
   if (unrecorded && events[0] && date <= facts.today) {
-    const day = readBackDay(
-      events[0],
-      isLive(row?.version) ? row.version : undefined,
-      facts.today,
-      facts.foundUnit,
-    );
+    // Only the default location can tell whether today is spent away.
+    if (date === facts.today && facts.homeName === null) return null;
+    const day = readBackDay(events[0], isLive(row?.version) ? row.version : undefined, facts);
     row = { ...withNewWeather(row, day), event: 'due' };
     link = {
       ...link,

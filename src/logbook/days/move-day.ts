@@ -5,6 +5,7 @@ import {
   editDay,
   forecastValues,
   isDeleted,
+  joinNotes,
   placeValues,
   refetchedDay,
 } from '@skykept/core';
@@ -62,6 +63,14 @@ function weatherChange(day: Day, { location }: Move, fetched: FetchedWeather | n
   return samePlace ? (refetchedDay(day, fetched) ?? {}) : forecastValues(fetched);
 }
 
+/** A name read from an event's title may run on into words typed there, which the note then keeps. */
+function placeChange(day: Day, location: SavedLocation, reason: PlaceReason): Partial<Day> {
+  const read = day.locationId === null ? (day.placeName ?? '') : '';
+  const others = read.startsWith(location.name) ? read.slice(location.name.length) : read;
+  const typed = others.includes(' ') ? others.trim() : '';
+  return { ...placeValues(location, reason), userNote: joinNotes(day.userNote, typed) };
+}
+
 /** A forecast day's place and weather change together or not at all. A custom day keeps its values. */
 export async function moveDay(context: Context, date: IsoDate, move: Move): Promise<void> {
   context.latestMoves.set(date, move);
@@ -87,7 +96,7 @@ export async function moveDay(context: Context, date: IsoDate, move: Move): Prom
     }
     const change = {
       ...weatherChange(day, move, fetched),
-      ...(move.reason && placeValues(move.location, move.reason)),
+      ...(move.reason && placeChange(day, move.location, move.reason)),
       showLocation: move.showLocation ?? day.showLocation,
     };
     return (fetched ? withNewWeather : withVersion)(row, editDay(day, change, context.clock.now()));

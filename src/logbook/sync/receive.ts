@@ -28,8 +28,14 @@ import { changedRows } from '../commit';
 import type { Context } from '../context';
 import { readSettings, storeSettings } from '../settings';
 
-function isReadBack(version: DayVersion | undefined): boolean {
-  return isLive(version) && version.readBack;
+/** Whether values or a place's name that were read from an event give way to others. */
+function replacesReadText(before: DayVersion | undefined, after: DayVersion): boolean {
+  if (!isLive(before)) return false;
+  if (!isLive(after)) return before.readBack;
+  const nameWasRead = before.locationId === null && before.placeName !== null;
+  return (
+    (before.readBack && !after.readBack) || (nameWasRead && after.placeName !== before.placeName)
+  );
 }
 
 function mergedVersion(row: DayRow | undefined, theirs: DayVersion): DayVersion {
@@ -62,7 +68,7 @@ export async function receiveDays(
     if (!arrival || arrival.serverVersion === row?.serverVersion) return row;
     const { theirs, serverVersion } = arrival;
     const version = mergedVersion(row, theirs);
-    if (isReadBack(row?.version) && !isReadBack(version)) noLongerReadBack.push(date);
+    if (replacesReadText(row?.version, version)) noLongerReadBack.push(date);
     return {
       ...(row && sameContent(version, row.version) ? row : withNewWeather(row, version)),
       queue: sameContent(version, theirs) ? 'sent' : 'waiting',

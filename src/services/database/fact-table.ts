@@ -70,6 +70,8 @@ interface Facts {
   /** The last date before a gap that is only partly filled. */
   gapAfter: IsoDate | null;
   outlook: Outlook | null;
+  /** The unit that every event's title is in, or is due to be rewritten in. */
+  titleUnit: TempUnit | null;
 }
 
 const AT_FIRST_LAUNCH: Facts = {
@@ -87,6 +89,7 @@ const AT_FIRST_LAUNCH: Facts = {
   },
   gapAfter: null,
   outlook: null,
+  titleUnit: null,
 };
 
 export const factTable = {
