@@ -9,6 +9,7 @@ test.each([
   [-0, 'C', '0°'],
   [-7.6, 'C', '-8°'],
   [24, 'F', '75°'],
+  [20.833333333, 'F', '70°'],
   [-17.9, 'F', '0°'],
 ])('%d °C in %s is %s', (celsius, unit, text) => {
   expect(formatTemperature(celsius, unit)).toBe(text);

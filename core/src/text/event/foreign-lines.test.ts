@@ -43,5 +43,10 @@ test('extra words that have joined the note do not join it again', () => {
 });
 
 test("a second event's marker is not text to keep", () => {
-  expect(find({ notes: 'Sunny\n[wx:2027-01-07]\nCloudy\n[wx:2027-01-06]' })).toEqual([]);
+  expect(find({ notes: 'Sunny\n[wx:2027-01-07]\nCloudy\n[wx:2027-01-06]' })).toEqual(['Cloudy']);
+});
+
+test('weather remarks added below our own lines are kept', () => {
+  const added = ['Heavy snow all day', 'Rain 31 mm', 'Gusts 90 km/h'];
+  expect(find({ notes: [eventWith().notes, ...added].join('\n') })).toEqual(added);
 });

@@ -4,6 +4,7 @@ import { descriptionLine } from './compose-event-text';
 import { defuseMarkers } from './marker';
 import { unmarkedLines } from './notes';
 import { parseEvent } from './parse-event';
+import type { Line } from './parse-event';
 import { extraWords, parseTitle } from './title';
 
 export interface KnownText {
@@ -27,6 +28,16 @@ function afterKnownPlace(text: string, known: KnownText): string {
   return place.slice(Math.max(0, ...lengths));
 }
 
+/** We write one line of each form at most, so a second was typed, however like ours it reads. */
+function typedLines(lines: Line[]): Line[] {
+  const forms = lines.map((line) =>
+    line.form === 'detail' ? Object.keys(line.detail).join() : line.form,
+  );
+  return lines.filter(
+    ({ form }, index) => form === 'typed' || forms.indexOf(forms[index] ?? '') < index,
+  );
+}
+
 /** What someone typed into an event outside the app: plain lines, in order and once each. */
 export function foreignLines(found: EventText, known: KnownText): string[] {
   const seen = new Set(
@@ -39,7 +50,7 @@ export function foreignLines(found: EventText, known: KnownText): string[] {
     title && !seen.has(keyOf(found.title))
       ? extraWords(title, afterKnownPlace(title.place, known))
       : oneLine(found.title);
-  const fromNotes = lines.filter(({ form }) => form === 'typed').map(({ text }) => text.trim());
+  const fromNotes = typedLines(lines).map(({ text }) => text.trim());
   return [fromTitle, ...fromNotes].filter((line) => {
     const key = keyOf(line);
     return !seen.has(key) && seen.add(key);

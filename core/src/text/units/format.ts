@@ -8,7 +8,8 @@ const WHOLE_FROM_MM = 10;
 
 /** A metric value as a whole number of the unit. */
 export function wholeNumber(metric: number, unit: Unit): string {
-  return String(Math.round(fromMetric(metric, unit)));
+  // A typed 69.5 °F comes back from Celsius a hair short.
+  return String(Math.round(Number(fromMetric(metric, unit).toFixed(6))));
 }
 
 /** An amount without its unit: "4.5", "12", or "<0.1" for a trace. */
