@@ -78,6 +78,11 @@ describe.each(
     'a placeholder': ['', '???', 'TBD', 'OOO', 'Europe/Berlin'],
     'a street alone': ['5 York Road', 'Rue de Lille 8', '1200 Madison', '3 Durham Villas'],
     'a person': ["Charlotte's place", 'chez Nancy', 'Lunch with Florence', 'Jack London'],
+    'a venue that several namesakes have': [
+      'Kingston Hospital',
+      'Camden Market',
+      'Windsor Library',
+    ],
     'a business named after a town': ['Hotel Bristol', 'Café de Paris', 'Boston Pizza'],
     'a country or region': ['Mexico', 'Jamaica', 'Florida, USA', 'Bali', 'Kent'],
     'a town that its country contradicts': ['Berlin, Australia'],

@@ -32,6 +32,7 @@ export function LocationSection({
   const [sheet, setSheet] = useState<'search' | 'trip' | null>(null);
   const { draft, change } = editor;
   const movedTo = editor.reading.edit.place;
+  const where = draft.place && `${draft.place.name}, ${text.places.area(draft.place)}`;
   const closeSheet = (): void => setSheet(null);
 
   return (
@@ -41,7 +42,7 @@ export function LocationSection({
         onChoose={(place) => change({ place })}
         onSearch={() => setSheet('search')}
       />
-      <Hint>{movedTo ? `${movedTo.name}, ${text.places.area(movedTo)}` : whyThere(day)}</Hint>
+      <Hint>{[where, !movedTo && whyThere(day)].filter(Boolean).join('. ')}</Hint>
       {movedTo && draft.source === 'custom' && (
         <Banner
           tone="accent"

@@ -84,9 +84,13 @@ export function useDayEditor({ day, editing, setEditing, onStored }: EditorProps
   async function store(): Promise<void> {
     const { record, unfetched } = await days.save(opened, reading.edit);
     if (unfetched) {
-      // The place and trip stay picked, so that Save tries them again.
-      const { place, trip } = draft;
-      setEditing({ opened: record, units, draft: { ...draftOf(record, units), place, trip } });
+      // What needed the fetch stays picked, so that Save tries it again.
+      const { source, place, trip } = draft;
+      setEditing({
+        opened: record,
+        units,
+        draft: { ...draftOf(record, units), source, place, trip },
+      });
       onStored();
       return report(words.unfetched(unfetched));
     }

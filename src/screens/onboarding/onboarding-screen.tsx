@@ -19,6 +19,7 @@ const words = text.onboarding;
 export function OnboardingScreen(): ReactElement {
   const { calendar, settings } = useLogbook();
   const granted = useStore('calendar', (state) => state.access === 'granted');
+  const skipping = useStore('calendar', (state) => granted && state.chosen === null);
   const [step, setStep] = useState(1);
   const { run, busy } = useAction();
   const goBack = (): void => setStep(step - 1);
@@ -59,8 +60,8 @@ export function OnboardingScreen(): ReactElement {
         onBack={goBack}
         footer={
           <Button
-            kind={granted ? 'quiet' : 'primary'}
-            label={granted ? words.withoutCalendar : text.common.continue}
+            kind={skipping ? 'quiet' : 'primary'}
+            label={skipping ? words.withoutCalendar : text.common.continue}
             onPress={() => setStep(3)}
           />
         }

@@ -14,11 +14,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // The router's stack reads InteractionManager, whose deprecation notice is nothing we can act on.
-jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
-  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
-  return {
-    __esModule: true,
-    default: (key: string, message: string) =>
-      message.startsWith('InteractionManager') || warnOnce(key, message),
-  };
-});
+const { warn } = console;
+console.warn = (...args) => String(args[0]).startsWith('InteractionManager') || warn(...args);

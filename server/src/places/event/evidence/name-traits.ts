@@ -6,7 +6,7 @@ import { rolesOf } from '../parse/roles';
 import { followsApostrophe, has, isUnknown } from '../parse/tokens';
 import type { Reading } from '../reading';
 
-const CLEAR_LEAD = 0.7;
+const LEAD = { clear: 0.7, wide: 1.2 };
 const SAME_PLACE_KM = 50;
 const SAINT = /^(?:st|saint|sainte|san|santa|santo|sao|sankt)$/;
 const LETTERS = { fewest: 3, short: 4, long: 7 };
@@ -18,6 +18,8 @@ export interface Traits {
   isSlight: boolean;
   /** No namesake comes close, or the text points to this one. */
   isClear: boolean;
+  /** The same, by a wider margin. */
+  isUnrivalled: boolean;
   isLong: boolean;
 }
 
@@ -36,14 +38,19 @@ export function traitsOf(reading: Reading): Traits {
     SAINT.test(span.tokens[0]?.word ?? '') &&
     town.fame < FAME.famous &&
     reading.placement !== 'alone';
-  const rivals = span.towns.filter((other) => fameByName(other) > fameByName(town) - CLEAR_LEAD);
+  const leadsBy = (lead: number): boolean =>
+    isBacked ||
+    span.towns
+      .filter((other) => fameByName(other) > fameByName(town) - lead)
+      .every((other) => distanceKm(other, town) < SAME_PLACE_KM);
   return {
     isPersonal: GIVEN_NAMES.has(span.key) || FAMILY_NAMES.has(span.key) || isMinorSaint,
     isSlight:
       (isLatin(reading) && span.key.length <= LETTERS.short) ||
       (span.tokens.length < 3 && !span.tokens.some(isUnknown)),
     isLong: span.key.length >= LETTERS.long,
-    isClear: isBacked || rivals.every((other) => distanceKm(other, town) < SAME_PLACE_KM),
+    isClear: leadsBy(LEAD.clear),
+    isUnrivalled: leadsBy(LEAD.wide),
   };
 }
 

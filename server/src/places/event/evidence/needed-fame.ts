@@ -34,6 +34,9 @@ function neededAmongWords({ span, town, placement, isBacked }: Reading, traits: 
     if (isTelling && span.after.length === 0) return FAME.village;
     return isSlight && !has(span.before[0], 'to') ? FAME.notable : FAME.known;
   }
+  // Every Kingston has a "Kingston Hospital", and people mean the one near them.
+  if (placement === 'venue' && span.before.length === 0 && !traits.isUnrivalled)
+    return FAME.worldwide;
   if (isPersonal || DOUBLE_MEANINGS.has(span.key)) {
     const endsName = span.after.length === 0 || has(span.after[0], 'venue');
     const isTitle = placement === 'venue' && endsName && !FAMILY_NAMES.has(span.key);
