@@ -120,6 +120,14 @@ describe.each(['ios', 'android'])('on %s', (profile) => {
     expect((await phone.day(day(-1))).userNote).toBe(`Skis\n\nand soup${added}`);
   });
 
+  test('reading back more than a year doubles no event where one listing meets the next', async () => {
+    await fillLog(first, 400);
+    await first.settle();
+    const phone = await scene.onboard({ profile });
+    expect(phone.versions()).toHaveLength(400);
+    expect(phone.calendar.counts().writes).toBe(0);
+  });
+
   test('events from more than four years back are read, across a long pause', async () => {
     const dates = [day(-1500), day(-3600)];
     for (const date of dates) {

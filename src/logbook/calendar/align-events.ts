@@ -1,4 +1,4 @@
-import { isFailure, isLive, sameContent } from '@skykept/core';
+import { isFailure, isLive, isWithin, sameContent } from '@skykept/core';
 import type { DateRange, Failure, IsoDate } from '@skykept/core';
 
 import { localDate } from '@/services/clock';
@@ -150,7 +150,8 @@ export async function alignEvents(
   synced: boolean = false,
 ): Promise<number> {
   const found = await findEvents(context, chosen, range);
-  const dates = only ?? [
+  // Finding nothing for a date outside the range does not show that it has no event.
+  const dates = only?.filter((date) => isWithin(date, range) || found.has(date)) ?? [
     ...new Set([
       ...(await context.database.read((sql) => dayTable.datesIn(sql, range))),
       ...found.keys(),
