@@ -9,7 +9,6 @@ import {
 import type { Place, SavedLocation, SettingName, Settings } from '@skykept/core';
 
 import type { Sql } from '@/services/database/database';
-import { dayTable } from '@/services/database/day-table';
 import { factTable } from '@/services/database/fact-table';
 import type { SettingsRow } from '@/services/database/fact-table';
 import { locationTable } from '@/services/database/location-table';
@@ -28,14 +27,6 @@ export async function readSettings(context: Context, sql: Sql): Promise<Settings
       serverVersion: null,
     }
   );
-}
-
-/** The loaded rows' events follow the new settings; older ones do when they are loaded. */
-export async function storeSettings(context: Context, sql: Sql, row: SettingsRow): Promise<void> {
-  await factTable.set(sql, 'settings', row);
-  if (row.settings.updatedAt !== context.stores.settings.get().settings.updatedAt) {
-    await dayTable.markEventsDue(sql, context.loaded);
-  }
 }
 
 export function publishSettings(context: Context): Promise<void> {
@@ -64,7 +55,7 @@ export async function changeSettings(
       .map((name) => [name, row.settings[name]]);
     if (replaced.length === 0) return;
     const updatedAt = stampAfter(row.settings.updatedAt, context.clock.now());
-    await storeSettings(context, sql, {
+    await factTable.set(sql, 'settings', {
       ...row,
       settings: { ...row.settings, ...change, updatedAt },
       replaced: { ...Object.fromEntries(replaced), ...row.replaced },

@@ -1,4 +1,4 @@
-import { ALL_DATES, addDays, daysBetween, spanOf } from '@skykept/core';
+import { ALL_DATES, addDays, daysBetween, sameContent, spanOf } from '@skykept/core';
 import type { IsoDate } from '@skykept/core';
 
 import { localDate } from '@/services/clock';
@@ -72,13 +72,17 @@ async function writeDueEvents(context: Context): Promise<void> {
   if (trouble !== null) stores.calendar.update({ trouble });
 }
 
-/** Titles name no unit, so a log left in two units could not be read back after a reinstall. */
-async function followTempUnit({ database, stores }: Context): Promise<void> {
-  const { tempUnit } = stores.settings.get().settings;
-  if ((await database.read((sql) => factTable.get(sql, 'titleUnit'))) === tempUnit) return;
+/** The loaded rows' events follow new settings; older ones do when they are loaded. */
+async function followSettings(context: Context): Promise<void> {
+  const { database, stores } = context;
+  const { tempUnit, precipUnit, includePrecip, includeWind } = stores.settings.get().settings;
+  const style = { tempUnit, precipUnit, includePrecip, includeWind };
+  const before = await database.read((sql) => factTable.get(sql, 'eventStyle'));
+  if (sameContent(before, style)) return;
   await database.write(async (sql) => {
-    await factTable.set(sql, 'titleUnit', tempUnit);
-    await dayTable.markEventsDue(sql, ALL_DATES);
+    await factTable.set(sql, 'eventStyle', style);
+    // Titles name no unit, so a log left in two units could not be read back after a reinstall.
+    await dayTable.markEventsDue(sql, before?.tempUnit === tempUnit ? context.loaded : ALL_DATES);
   });
 }
 
@@ -92,7 +96,7 @@ export async function alignCalendar(context: Context): Promise<void> {
   if (!canWrite(context)) return;
   await readBackLog(context);
   for (const left of (await readChoice(context))?.leaving ?? []) await leaveCalendar(context, left);
-  await followTempUnit(context);
+  await followSettings(context);
   await writeDueEvents(context);
 }
 

@@ -22,11 +22,12 @@ import type { Sql } from '@/services/database/database';
 import { withNewWeather } from '@/services/database/day-row';
 import type { DayRow } from '@/services/database/day-row';
 import { eventLinkTable } from '@/services/database/event-link-table';
+import { factTable } from '@/services/database/fact-table';
 import { locationTable } from '@/services/database/location-table';
 
 import { changedRows } from '../commit';
 import type { Context } from '../context';
-import { readSettings, storeSettings } from '../settings';
+import { readSettings } from '../settings';
 
 /** Whether values or a place's name that were read from an event give way to others. */
 function replacesReadText(before: DayVersion | undefined, after: DayVersion): boolean {
@@ -114,7 +115,7 @@ export async function receiveSettings(
   const home = await locationTable.find(sql, merged.defaultLocationId);
   const settings = { ...merged, defaultLocationId: home?.id ?? row.settings.defaultLocationId };
   const agreed = sameContent(settings, theirs);
-  await storeSettings(context, sql, {
+  await factTable.set(sql, 'settings', {
     settings,
     replaced: agreed ? {} : replaced,
     queue: agreed ? 'sent' : 'waiting',

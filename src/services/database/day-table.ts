@@ -143,11 +143,15 @@ export const dayTable = {
   async save(sql: Sql, rows: DayRow[]): Promise<void> {
     if (rows.length === 0) return;
     await sql.run(
-      `REPLACE INTO days (date, body, problem, given_up, event, queue, server_version, note_history)
+      `INSERT INTO days (date, body, problem, given_up, event, queue, server_version, note_history)
        SELECT value ->> '$.version.date', value -> 'version', value ->> 'problem',
               value ->> 'givenUp', value ->> 'event', value ->> 'queue',
               value ->> 'serverVersion', value -> 'noteHistory'
-       FROM json_each(?)`,
+       FROM json_each(?) WHERE TRUE
+       ON CONFLICT (date) DO UPDATE SET
+         body = excluded.body, problem = excluded.problem, given_up = excluded.given_up,
+         event = excluded.event, queue = excluded.queue,
+         server_version = excluded.server_version, note_history = excluded.note_history`,
       JSON.stringify(rows),
     );
   },

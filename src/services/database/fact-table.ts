@@ -6,6 +6,7 @@ import type {
   ReplacedSettings,
   Settings,
   TempUnit,
+  TextPreferences,
   Versioned,
 } from '@skykept/core';
 
@@ -70,8 +71,8 @@ interface Facts {
   /** The last date before a gap that is only partly filled. */
   gapAfter: IsoDate | null;
   outlook: Outlook | null;
-  /** The unit that every event's title is in, or is due to be rewritten in. */
-  titleUnit: TempUnit | null;
+  /** The settings that the calendar routine last took up. */
+  eventStyle: TextPreferences | null;
 }
 
 const AT_FIRST_LAUNCH: Facts = {
@@ -89,7 +90,7 @@ const AT_FIRST_LAUNCH: Facts = {
   },
   gapAfter: null,
   outlook: null,
-  titleUnit: null,
+  eventStyle: null,
 };
 
 export const factTable = {
